@@ -1,0 +1,46 @@
+import type { ComponentType, ReactElement } from "react";
+
+import type { ConnectRealtime } from "@/api/realtime.types";
+import type { ThemePreference } from "@/styles/theme";
+
+/** Holds one secret string, encrypted by the operating system. */
+export type TokenStorage = {
+  load: () => Promise<string | null>;
+  save: (value: string) => Promise<void>;
+  clear: () => Promise<void>;
+};
+
+export type HapticKind = "selection" | "success" | "error";
+
+export type SystemAdapter = {
+  /** Applies the theme to native views such as the keyboard and the date picker. */
+  setColorScheme: (preference: ThemePreference) => void;
+  openSettings: () => Promise<void>;
+};
+
+export type PagerProps = {
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+  /** One keyed element per page. */
+  children: ReactElement[];
+};
+
+export type DatePickerProps = {
+  /** A calendar date, YYYY-MM-DD. */
+  value: string;
+  onSelect: (date: string) => void;
+  /** Called when the platform shows the calendar as a dialog and the user dismisses it. */
+  onCancel: () => void;
+};
+
+/** What the entry point hands to the app: everything that differs between a phone and a test. */
+export type Adapters = {
+  /** The server's base URL. A sub-path and a trailing slash are allowed. */
+  apiUrl: string;
+  connectRealtime: ConnectRealtime;
+  tokenStorage: TokenStorage;
+  playHaptic: (kind: HapticKind) => void;
+  system: SystemAdapter;
+  Pager: ComponentType<PagerProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+};

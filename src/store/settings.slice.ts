@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { ThemePreference } from "@/styles/theme";
+
+/** Settings of the device. They outlast a sign-out. */
+export type LocalSettings = {
+  theme: ThemePreference;
+  hapticsEnabled: boolean;
+  lastProjectId: string | null;
+  lastBoardId: string | null;
+};
+
+const initialState: LocalSettings = {
+  theme: "system",
+  hapticsEnabled: true,
+  lastProjectId: null,
+  lastBoardId: null,
+};
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState,
+  reducers: {
+    settingsChanged: (state, { payload }: PayloadAction<Partial<LocalSettings>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
