@@ -1,0 +1,3 @@
+/** Durations in minutes. */
+export const HOUR = 60;
+export const DAY = 24 * HOUR;
