@@ -1,0 +1,41 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { createApp } from "./app.js";
+import type { Config } from "./config.js";
+import type { Context } from "./context.js";
+import { closeDatabase, openDatabase } from "./database/client.js";
+import { createLogger } from "./logger.js";
+import { createPublisher, createSocketServer } from "./realtime/socket-server.js";
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  /** Stops accepting connections, lets running requests finish, and closes the database pool. */
+  close: () => Promise<void>;
+}
+
+/** The database must be migrated. With `config.port` 0, the system chooses a free port. */
+export async function startServer(
+  config: Config,
+  logger = createLogger(config.logLevel),
+): Promise<RunningServer> {
+  const database = openDatabase(config.databaseUrl);
+  const socketServer = createSocketServer(database, logger);
+  const context: Context = { config, database, logger, publisher: createPublisher(socketServer) };
+  const httpServer = createServer(createApp(context));
+  socketServer.attach(httpServer);
+
+  await once(httpServer.listen(config.port, config.host), "listening");
+
+  async function close() {
+    const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // Also closes `httpServer`, and waits for its connections to end.
+    await socketServer.close();
+    clearTimeout(timeout);
+    await closeDatabase(database);
+  }
+
+  return { port: (httpServer.address() as AddressInfo).port, close };
+}
