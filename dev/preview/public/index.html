@@ -1,0 +1,61 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Tessera</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone draws no scrollbar track, tap highlight or focus outline around a text input. */
+      * {
+        scrollbar-width: none;
+        -webkit-tap-highlight-color: transparent;
+      }
+      input,
+      textarea,
+      [contenteditable] {
+        outline: none;
+      }
+      /* A native text input shrinks in a row; a browser's keeps its intrinsic width. */
+      input,
+      textarea {
+        min-width: 0;
+      }
+      .phone-backdrop {
+        flex: 1;
+        display: grid;
+        place-items: center;
+        background: #dcdbea;
+      }
+      .phone-frame {
+        width: 390px;
+        height: min(844px, 100vh - 56px);
+        border: 10px solid #0b0a14;
+        border-radius: 32px;
+        box-shadow: 0 24px 64px rgb(22 21 43 / 30%);
+      }
+      @media (prefers-color-scheme: dark) {
+        .phone-backdrop {
+          background: #2a2842;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
