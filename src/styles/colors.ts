@@ -25,6 +25,14 @@ export const lightColors = {
   toast: "#1D1B36",
   onToast: "#FFFFFF",
   toastAction: "#B4ADFF",
+  toastError: "#FF8A97",
+  headerActive: "#FFFFFF",
+  onHeaderActive: "#241A8C",
+  alertFill: "#D92D43",
+  surfaceRaised: "#FFFFFF",
+  logoAccent: "#54D39A",
+  backdrop: "#0D0C1E85",
+  shadow: "#16152B38",
 };
 
 export type Colors = typeof lightColors;
@@ -57,4 +65,12 @@ export const darkColors: Colors = {
   toast: "#35325A",
   onToast: "#FFFFFF",
   toastAction: "#C5BFFF",
+  toastError: "#FF8A97",
+  headerActive: "#FFFFFF",
+  onHeaderActive: "#241A8C",
+  alertFill: "#D92D43",
+  surfaceRaised: "#3A3759",
+  logoAccent: "#54D39A",
+  backdrop: "#05040CA3",
+  shadow: "#00000073",
 };

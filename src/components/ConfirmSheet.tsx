@@ -1,0 +1,48 @@
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+
+type ConfirmSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Called after onClose. */
+  onConfirm: () => void;
+  onClose: () => void;
+};
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
+  function handleConfirm() {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={handleConfirm}
+          />
+          <Button label={cancelLabel} variant="soft" onPress={onClose} />
+        </>
+      }
+    >
+      <Text color="textSecondary">{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { radii } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles(() => ({
+  row: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    marginHorizontal: -12,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: radii.field,
+  },
+  disabled: { opacity: 0.4 },
+  leading: { minWidth: 22, alignItems: "center" },
+  text: { flex: 1 },
+}));

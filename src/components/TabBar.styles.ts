@@ -1,0 +1,37 @@
+import { TAB_BAR_HEIGHT } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+
+/** The labels extend slightly into the inset, which is taller than the home indicator. */
+export function getTabBarHeight(bottomInset: number): number {
+  return TAB_BAR_HEIGHT + Math.max(bottomInset - 6, 4);
+}
+
+export const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    paddingHorizontal: 4,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  // The basis gives equal tabs where they fit, and lets a long label widen its tab where they don't.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "18%",
+    height: TAB_BAR_HEIGHT,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: 7,
+  },
+  icon: {
+    width: 52,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "visible",
+    borderRadius: 15,
+  },
+  focusedIcon: { backgroundColor: colors.primarySoft },
+  badge: { top: -3, left: 30 },
+}));

@@ -1,0 +1,6 @@
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles((colors) => ({
+  fade: { opacity: 0.6 },
+  highlight: { backgroundColor: colors.surfaceMuted },
+}));

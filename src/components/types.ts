@@ -1,0 +1,2 @@
+/** A labelled command, shown as a button. */
+export type Action = { label: string; onPress: () => void };
