@@ -21,27 +21,47 @@ function renderMention(username: Username): string {
 export const COMMENTS: Record<IssueKey, SampleComment[]> = {
   "OPS-42": [
     {
-      author: "dev", minutesAgo: 2 * HOUR,
+      author: "dev",
+      minutesAgo: 2 * HOUR,
       html: `The spike lines up with the outage. ${renderMention("maya")} can you confirm?`,
       reactions: { "👀": ["maya", "lena"], "👍": ["priya"] },
       replies: [
-        { author: "maya", minutesAgo: HOUR, html: "Confirmed. 14 customers were affected.", isEdited: true, reactions: { "🙏": ["dev", "priya", "lena"] } },
+        {
+          author: "maya",
+          minutesAgo: HOUR,
+          html: "Confirmed. 14 customers were affected.",
+          isEdited: true,
+          reactions: { "🙏": ["dev", "priya", "lena"] },
+        },
       ],
     },
     {
-      author: "jonas", minutesAgo: 40, html: null,
+      author: "jonas",
+      minutesAgo: 40,
+      html: null,
       replies: [
-        { author: "lena", minutesAgo: 20, html: "Refunds went out this morning.", reactions: { "🎉": ["dev", "priya", "jonas", "aiko"] } },
+        {
+          author: "lena",
+          minutesAgo: 20,
+          html: "Refunds went out this morning.",
+          reactions: { "🎉": ["dev", "priya", "jonas", "aiko"] },
+        },
       ],
     },
     { author: "priya", minutesAgo: 5, html: "Support has a reply ready for anyone who writes in." },
   ],
   "OPS-37": [
     {
-      author: "tomas", minutesAgo: 3 * DAY,
+      author: "tomas",
+      minutesAgo: 3 * DAY,
       html: `${renderMention("maya")} is four at once safe for the replica?`,
       replies: [
-        { author: "maya", minutesAgo: 3 * DAY - HOUR, html: "Yes, it stayed under 30% load on staging.", reactions: { "👍": ["tomas", "lena"] } },
+        {
+          author: "maya",
+          minutesAgo: 3 * DAY - HOUR,
+          html: "Yes, it stayed under 30% load on staging.",
+          reactions: { "👍": ["tomas", "lena"] },
+        },
       ],
     },
   ],
@@ -50,14 +70,28 @@ export const COMMENTS: Record<IssueKey, SampleComment[]> = {
     { author: "maya", minutesAgo: 2 * DAY, html: "I’m giving order mail a queue of its own." },
   ],
   "OPS-18": [
-    { author: "priya", minutesAgo: 26 * DAY, html: "Last night’s export finished in six minutes. Thank you!", reactions: { "❤️": ["maya"] } },
+    {
+      author: "priya",
+      minutesAgo: 26 * DAY,
+      html: "Last night’s export finished in six minutes. Thank you!",
+      reactions: { "❤️": ["maya"] },
+    },
   ],
   "OPS-44": [{ author: "tomas", minutesAgo: DAY, html: "A normal Monday peaks at about 300." }],
   "WEB-115": [
-    { author: "aiko", minutesAgo: 2 * DAY, html: `${renderMention("jonas")} the gift note has the same problem.` },
+    {
+      author: "aiko",
+      minutesAgo: 2 * DAY,
+      html: `${renderMention("jonas")} the gift note has the same problem.`,
+    },
   ],
   "WEB-116": [
-    { author: "priya", minutesAgo: DAY, html: "The second draft is much easier to scan.", reactions: { "🎉": ["aiko"] } },
+    {
+      author: "priya",
+      minutesAgo: DAY,
+      html: "The second draft is much easier to scan.",
+      reactions: { "🎉": ["aiko"] },
+    },
   ],
   "APP-7": [{ author: "lena", minutesAgo: 6 * DAY, html: "Credit notes belong in the same list." }],
   "APP-31": [

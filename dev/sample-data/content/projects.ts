@@ -42,15 +42,33 @@ export const PROJECTS: SampleProject[] = [
     key: "WEB",
     name: "Website",
     members: TEAM,
-    labels: ["backend", "design", "security", "frontend", "performance", "accessibility", "content", "analytics"],
+    labels: [
+      "backend",
+      "design",
+      "security",
+      "frontend",
+      "performance",
+      "accessibility",
+      "content",
+      "analytics",
+    ],
   },
   {
     key: "APP",
     name: "Customer app",
     members: TEAM,
-    labels: ["backend", "billing", "design", "ios", "android", "security", "performance", "accessibility"],
+    labels: [
+      "backend",
+      "billing",
+      "design",
+      "ios",
+      "android",
+      "security",
+      "performance",
+      "accessibility",
+    ],
   },
-  { key: "RES", name: "Research", members: ["maya", "priya", "aiko"], labels: [] },
+  { key: "RES", name: "Research", members: ["maya", "priya", "aiko"], labels: ["design"] },
 ];
 
 export const COLUMNS = [

@@ -15,5 +15,6 @@ export type IssueRow = [
 export interface SampleBoard {
   projectKey: ProjectKey;
   name: string;
+  defaultReporter: Username;
   issuesByColumn: Record<(typeof COLUMNS)[number]["name"], IssueRow[]>;
 }
