@@ -1,0 +1,48 @@
+import { expect, type APIRequestContext, type Page } from "@playwright/test";
+import { TOTP } from "otpauth";
+
+import type { Session, TwoFactorChallenge } from "@/api/generated";
+
+import { API_PATH, PREVIEW_SESSION_KEY } from "../../dev/constants";
+import { sendRequest } from "./send-request";
+
+export type Login = { username: string; password: string; totpSecret?: string };
+
+/** The server accepts each code once, so an account can sign in once per 30 seconds with it. */
+export function generateTotpCode(secret: string): string {
+  return new TOTP({ secret }).generate();
+}
+
+export async function createSession(
+  request: APIRequestContext,
+  apiUrl: string,
+  { username, password, totpSecret }: Login,
+): Promise<Session> {
+  const reply = await sendRequest<Session | TwoFactorChallenge>(request, `${apiUrl}/auth/login`, {
+    method: "POST",
+    data: { identifier: username, password },
+  });
+  if (!("challengeId" in reply)) return reply;
+
+  if (!totpSecret) throw new Error(`Login ${username} needs a totpSecret`);
+  return sendRequest<Session>(request, `${apiUrl}/auth/2fa`, {
+    method: "POST",
+    data: { challengeId: reply.challengeId, code: generateTotpCode(totpSecret) },
+  });
+}
+
+/** Skips the sign-in form. Opens My Issues, or deepLinkPath such as /issues/OPS-42. */
+export async function signIn(page: Page, login: Login, deepLinkPath?: string): Promise<Session> {
+  const session = await createSession(page.request, API_PATH, login);
+
+  // Any document of the preview's origin gives access to its localStorage.
+  await page.goto(`${API_PATH}/health`);
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+    key: PREVIEW_SESSION_KEY,
+    value: JSON.stringify(session),
+  });
+
+  await page.goto(deepLinkPath ?? "/");
+  if (!deepLinkPath) await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
+  return session;
+}
