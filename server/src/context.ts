@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { Config } from "./config.js";
 import type { Database } from "./database/client.js";
+import type { RateLimiters } from "./modules/auth/rate-limits.js";
 import type { Publisher } from "./realtime/events.js";
 
 /** The dependencies of one server process. Services receive it as their first parameter. */
@@ -9,4 +10,5 @@ export interface Context {
   database: Database;
   logger: Logger;
   publisher: Publisher;
+  rateLimiters: RateLimiters;
 }

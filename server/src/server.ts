@@ -6,6 +6,7 @@ import type { Config } from "./config.js";
 import type { Context } from "./context.js";
 import { closeDatabase, openDatabase } from "./database/client.js";
 import { createLogger } from "./logger.js";
+import { createRateLimiters } from "./modules/auth/rate-limits.js";
 import { createPublisher, createSocketServer } from "./realtime/socket-server.js";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -23,7 +24,13 @@ export async function startServer(
 ): Promise<RunningServer> {
   const database = openDatabase(config.databaseUrl);
   const socketServer = createSocketServer(database, logger);
-  const context: Context = { config, database, logger, publisher: createPublisher(socketServer) };
+  const context: Context = {
+    config,
+    database,
+    logger,
+    publisher: createPublisher(socketServer),
+    rateLimiters: createRateLimiters(database.$client),
+  };
   const httpServer = createServer(createApp(context));
   socketServer.attach(httpServer);
 

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, ne, or, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, ne, or, sql } from "drizzle-orm";
 import type { Executor } from "../../database/client.js";
 import { sessions, twoFactorChallenges, users } from "../../database/schema/index.js";
 import { ApiError } from "../../http/errors.js";
@@ -13,6 +13,9 @@ const REFRESH_TOKEN_LIFETIME = sql`interval '60 days'`;
 
 export async function createSession(executor: Executor, userId: string): Promise<Session> {
   const { tokens, storedValues } = generateTokenPair();
+  await executor
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), lt(sessions.refreshExpiresAt, sql`now()`)));
   await executor.insert(sessions).values({ userId, ...storedValues });
   return { ...tokens, user: await getUser(executor, userId) };
 }
