@@ -26,7 +26,7 @@ console.log(`
 
   Sign in as ${maya.username} with the password ${maya.password}.
   The same password works for ${Object.keys(DEMO_LOGINS).join(", ")}.
-  ${tomas.username} has two-step verification: see dev/README.md.
+  ${tomas.username} has two-step verification: see dev/sample-data/README.md.
 
   Ctrl-C stops everything.
 `);

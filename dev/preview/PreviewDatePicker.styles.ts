@@ -3,7 +3,7 @@ import { createThemedStyles } from "@/styles/theme";
 const COLUMN_WIDTH = "14.28%";
 
 export const useStyles = createThemedStyles((colors) => ({
-  calendar: { paddingHorizontal: 8 },
+  calendar: { marginHorizontal: -12 },
   header: { flexDirection: "row", alignItems: "center", paddingLeft: 12 },
   title: { flex: 1 },
   grid: { flexDirection: "row", flexWrap: "wrap" },

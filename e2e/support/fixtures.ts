@@ -15,7 +15,7 @@ type Network = { disconnect: () => void; reconnect: () => void };
 
 type Fixtures = {
   backend: Backend;
-  proxy: RunningProxy;
+  deviceProxy: RunningProxy;
   network: Network;
   consoleMonitor: ConsoleMonitor;
   createApi: (login: Login) => Promise<ApiClient>;
@@ -40,15 +40,15 @@ export const test = base.extend<Fixtures>({
     await backend.close();
   },
 
-  proxy: async ({ backend }, use) => {
+  deviceProxy: async ({ backend }, use) => {
     const proxy = await backend.startProxy();
     await use(proxy);
     await proxy.close();
   },
 
-  baseURL: ({ proxy }, use) => use(proxy.url),
+  baseURL: ({ deviceProxy }, use) => use(deviceProxy.url),
 
-  network: ({ proxy }, use) => use(getNetwork(proxy)),
+  network: ({ deviceProxy }, use) => use(getNetwork(deviceProxy)),
 
   consoleMonitor: async ({}, use) => {
     const consoleMonitor = new ConsoleMonitor();

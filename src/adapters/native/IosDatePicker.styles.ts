@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
-  container: { gap: 8, paddingHorizontal: 16 },
+  container: { gap: 8 },
   calendar: { alignSelf: "center" },
 });
