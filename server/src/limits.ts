@@ -12,10 +12,10 @@ export const LIMITS = {
   passwordMaxLength: 256,
   minutesPerDay: 1440,
   attachmentExtensions: [
-    ...["jpg", "jpeg", "png", "gif", "webp", "heic", "heif"],
-    ...["mp4", "m4v", "mov", "webm", "3gp"],
+    ...["jpg", "jpeg", "png", "gif", "webp", "avif", "heic", "heif", "bmp", "tif", "tiff", "svg"],
+    ...["mp4", "m4v", "mov", "webm", "3gp", "mkv", "avi"],
     ...["pdf", "doc", "docx", "xls", "xlsx", "ppt", "pptx", "odt", "ods", "odp", "rtf"],
-    ...["txt", "md", "csv", "log", "json"],
+    ...["txt", "md", "csv", "tsv", "log", "json", "xml", "yaml", "yml"],
   ],
 };
 

@@ -6,6 +6,7 @@ import type { Config } from "./config.js";
 import type { Context } from "./context.js";
 import { closeDatabase, openDatabase } from "./database/client.js";
 import { createLogger } from "./logger.js";
+import { startUploadCleanup } from "./modules/attachments/upload-cleanup.js";
 import { createRateLimiters } from "./modules/auth/rate-limits.js";
 import { createPublisher, createSocketServer } from "./realtime/socket-server.js";
 
@@ -35,12 +36,14 @@ export async function startServer(
   socketServer.attach(httpServer);
 
   await once(httpServer.listen(config.port, config.host), "listening");
+  const stopUploadCleanup = startUploadCleanup(context);
 
   async function close() {
     const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     // Also closes `httpServer`, and waits for its connections to end.
     await socketServer.close();
     clearTimeout(timeout);
+    await stopUploadCleanup();
     await closeDatabase(database);
   }
 

@@ -2,6 +2,7 @@ import { sql, type Column, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { DEFAULT_PAGE_SIZE, LIMITS } from "../limits.js";
 import { ApiError } from "./errors.js";
+import { uuidSchema } from "./validation.js";
 
 /** The values of a row in the columns that order its list. */
 export type SortKey = (string | number | Date)[];
@@ -16,6 +17,9 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 export const cursorTimestampSchema = z.iso
   .datetime({ precision: 3 })
   .refine((timestamp) => !timestamp.startsWith("0000"));
+
+/** The sort key of a list that is ordered by creation time and id. */
+export const createdAtSortKeySchema = z.tuple([cursorTimestampSchema, uuidSchema]);
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

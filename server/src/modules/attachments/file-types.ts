@@ -6,6 +6,10 @@ import { fileTypeFromFile } from "file-type";
 const TEXT_SAMPLE_BYTES = 8192;
 const OPEN_XML_PREFIX = "application/vnd.openxmlformats-officedocument";
 
+/** The types that phones can show. Any other allowed type is a file that the system opens. */
+const DISPLAYABLE_IMAGE_PATTERN = /^image\/(jpeg|a?png|gif|webp|avif)$/;
+const PLAYABLE_VIDEO_PATTERN = /^video\/(mp4|x-m4v|quicktime|webm|3gpp)$/;
+
 /** Types that have a signature, by the extension that file-type reports for it. */
 const SIGNATURE_EXTENSIONS = new Set([
   ...["jpg", "png", "apng", "gif", "webp", "avif", "heic", "bmp", "tif"],
@@ -51,6 +55,19 @@ export async function detectMimeType(
   const signature = await fileTypeFromFile(filePath);
   if (signature?.ext === "cfb") return COMPOUND_FILE_TYPES.get(extension);
   return signature && SIGNATURE_EXTENSIONS.has(signature.ext) ? signature.mime : undefined;
+}
+
+/** Excludes SVG, which is text. */
+export function isRasterImage(mimeType: string): boolean {
+  return mimeType.startsWith("image/") && mimeType !== TEXT_TYPES.get("svg");
+}
+
+export function isDisplayableImage(mimeType: string): boolean {
+  return DISPLAYABLE_IMAGE_PATTERN.test(mimeType);
+}
+
+export function isPlayableVideo(mimeType: string): boolean {
+  return PLAYABLE_VIDEO_PATTERN.test(mimeType);
 }
 
 /** Text in any encoding has no NUL byte, except UTF-16, which starts with a byte order mark. */
