@@ -14,7 +14,7 @@ function createHtmlSchema(maxLength: number, sanitize: (html: string) => string)
   return textSchema
     .max(maxLength, { abort: true })
     .refine((html) => measureNestingDepth(html) <= MAX_HTML_DEPTH, {
-      error: `must not nest elements more than ${MAX_HTML_DEPTH} deep`,
+      error: `must be nested at most ${MAX_HTML_DEPTH} deep`,
     })
     .transform(sanitize);
 }

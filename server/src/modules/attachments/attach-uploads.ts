@@ -15,9 +15,9 @@ export async function attachDescriptionUploads(
   transaction: Executor,
   caller: Caller,
   issueId: string,
-  descriptionHtml: string,
+  descriptionHtml: string | undefined,
 ): Promise<void> {
-  const attachmentIds = extractAttachmentIds(descriptionHtml);
+  const attachmentIds = descriptionHtml ? extractAttachmentIds(descriptionHtml) : [];
   if (attachmentIds.length === 0) return;
   await transaction
     .update(attachments)

@@ -50,7 +50,7 @@ export function toAttachment({ config }: Context, row: AttachmentRow): Attachmen
   };
 }
 
-/** Excludes the attachments of the issue's comments. Access to the issue must be checked first. */
+/** Excludes the attachments of the issue's comments. Does not check access to the issue. */
 export async function listIssueAttachments(
   context: Context,
   issueId: string,
@@ -59,7 +59,7 @@ export async function listIssueAttachments(
   return rows.map((row) => toAttachment(context, row));
 }
 
-/** Access to the comments must be checked first. */
+/** Does not check access to the comments. */
 export async function listCommentAttachments(
   context: Context,
   commentIds: string[],

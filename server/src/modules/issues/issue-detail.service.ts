@@ -3,6 +3,7 @@ import type { Context } from "../../context.js";
 import { definePreparedQuery } from "../../database/queries.js";
 import { issues, watches } from "../../database/schema/index.js";
 import { createNotFoundError } from "../../http/errors.js";
+import { listIssueAttachments } from "../attachments/attachments.service.js";
 import type { Caller } from "../auth/authentication.js";
 import { isAccessibleIssue } from "./issue-access.js";
 import { issueSummaryFields } from "./issue-fields.js";
@@ -35,12 +36,9 @@ const selectParentAndSubIssues = definePreparedQuery("select_parent_and_sub_issu
     .orderBy(issues.createdAt, issues.id);
 });
 
-export async function getIssue(
-  { database }: Context,
-  caller: Caller,
-  issueId: string,
-): Promise<Issue> {
-  const [[issue], relatedIssues, links] = await Promise.all([
+export async function getIssue(context: Context, caller: Caller, issueId: string): Promise<Issue> {
+  const { database } = context;
+  const [[issue], relatedIssues, links, attachments] = await Promise.all([
     selectIssue(database).execute({
       issueId,
       projectIds: caller.projectIds,
@@ -48,6 +46,7 @@ export async function getIssue(
     }),
     selectParentAndSubIssues(database).execute({ issueId }),
     listIssueLinks(database, caller, issueId),
+    listIssueAttachments(context, issueId),
   ]);
   if (!issue) throw createNotFoundError("issueId", issueId);
 
@@ -56,6 +55,6 @@ export async function getIssue(
     parent: relatedIssues.find(({ id }) => id === issue.parentId) ?? null,
     subIssues: relatedIssues.filter(({ parentId }) => parentId === issueId),
     links,
-    attachments: [],
+    attachments,
   };
 }

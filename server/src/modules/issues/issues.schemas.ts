@@ -2,7 +2,7 @@ import { z } from "zod";
 import { priorityEnum } from "../../database/schema/index.js";
 import { dateSchema, textSchema, timestampSchema, uuidSchema } from "../../http/validation.js";
 import { LIMITS } from "../../limits.js";
-import { createHtmlSchema } from "../../rich-text/html-schema.js";
+import { descriptionHtmlSchema } from "../../rich-text/schemas.js";
 import { attachmentSchema } from "../attachments/attachments.schemas.js";
 
 const MAX_LABEL_COUNT = 200;
@@ -71,7 +71,7 @@ const editableFieldsSchema = z.object({
   columnId: uuidSchema,
   typeId: uuidSchema,
   priority: prioritySchema,
-  descriptionHtml: createHtmlSchema(LIMITS.descriptionLength).optional(),
+  descriptionHtml: descriptionHtmlSchema.optional(),
   assigneeId: uuidSchema.nullish(),
   dueDate: dateSchema.nullish(),
   parentId: uuidSchema.nullish(),

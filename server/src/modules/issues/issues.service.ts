@@ -7,9 +7,11 @@ import { issueLabels, issues, projects } from "../../database/schema/index.js";
 import { createIdConflictError, createNotFoundError } from "../../http/errors.js";
 import type { CreateResult } from "../../http/route.js";
 import { runTransaction, type Outbox } from "../../realtime/outbox.js";
-import { sanitizeDescription } from "../../rich-text/sanitize.js";
 import { foldText } from "../../utils/fold-text.js";
+import { attachDescriptionUploads } from "../attachments/attach-uploads.js";
 import type { Caller } from "../auth/authentication.js";
+import { createNotifications } from "../notifications/create-notifications.js";
+import { listIssueActivities } from "../notifications/issue-activities.js";
 import { assertProjectMember } from "../projects/membership.js";
 import { isAccessibleIssue } from "./issue-access.js";
 import { getIssue } from "./issue-detail.service.js";
@@ -32,10 +34,9 @@ const lockIssue = definePreparedQuery("lock_issue", (executor) =>
 export async function createIssue(
   context: Context,
   caller: Caller,
-  input: NewIssue,
+  newIssue: NewIssue,
 ): Promise<CreateResult<Issue>> {
-  assertProjectMember(caller, input.projectId);
-  const newIssue = withSanitizedDescription(input);
+  assertProjectMember(caller, newIssue.projectId);
 
   let isCreated = true;
   try {
@@ -60,10 +61,8 @@ export async function updateIssue(
   context: Context,
   caller: Caller,
   issueId: string,
-  input: IssuePatch,
+  patch: IssuePatch,
 ): Promise<Issue> {
-  const patch = withSanitizedDescription(input);
-
   await runTransaction(context, async (transaction, outbox) => {
     const [issue] = await lockIssue(transaction).execute({
       issueId,
@@ -77,7 +76,13 @@ export async function updateIssue(
 
     await writeChanges(transaction, issueId, changes);
     if (changes.assigneeId) await addWatchers(transaction, issueId, [changes.assigneeId]);
+    await attachDescriptionUploads(transaction, caller, issueId, changes.descriptionHtml);
 
+    await createNotifications(transaction, outbox, {
+      issue: { ...issue, ...changes },
+      actorId: caller.userId,
+      activities: await listIssueActivities(transaction, changes),
+    });
     const { projectId } = issue;
     outbox.addProjectEvent(projectId, changes.columnId ? "board:moved" : "issue:updated", {
       issueId,
@@ -108,7 +113,13 @@ async function insertIssue(
     issueId,
     assigneeId ? [caller.userId, assigneeId] : [caller.userId],
   );
+  await attachDescriptionUploads(transaction, caller, issueId, newIssue.descriptionHtml);
 
+  await createNotifications(transaction, outbox, {
+    issue: newIssue,
+    actorId: caller.userId,
+    activities: await listIssueActivities(transaction, { assigneeId }),
+  });
   outbox.addProjectEvent(projectId, "issue:updated", { issueId, projectId });
   addParentEvents(outbox, projectId, [newIssue.parentId]);
 }
@@ -165,11 +176,4 @@ function getChanges(issue: Record<string, unknown>, patch: IssuePatch): IssuePat
   return Object.fromEntries(
     Object.entries(patch).filter(([field, value]) => !isDeepStrictEqual(value, issue[field])),
   );
-}
-
-function withSanitizedDescription<Fields extends IssuePatch>(fields: Fields): Fields {
-  const { descriptionHtml } = fields;
-  return descriptionHtml
-    ? { ...fields, descriptionHtml: sanitizeDescription(descriptionHtml) }
-    : fields;
 }

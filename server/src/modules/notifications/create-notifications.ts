@@ -21,7 +21,7 @@ export interface Activity {
 
 interface Action {
   /** As of the end of the action. */
-  issue: { id: string; projectId: string; assigneeId: string | null };
+  issue: { id: string; projectId: string; assigneeId?: string | null };
   actorId: string;
   commentId?: string;
   /** Most important first. */
