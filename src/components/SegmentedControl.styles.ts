@@ -18,6 +18,7 @@ export const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
     columnGap: 6,
     borderRadius: 9,
+    backgroundColor: colors.surfaceMuted,
   },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 2px ${colors.shadow}` },
 }));

@@ -2,7 +2,6 @@ import { radii } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles((colors) => ({
-  content: { flex: 1 },
   header: { paddingHorizontal: 20, paddingBottom: 8 },
   handle: {
     alignSelf: "center",

@@ -1,16 +1,18 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionLink } from "./ActionLink";
 import { useStyles } from "./SheetContent.styles";
 import type { SheetListProps, SheetProps } from "./sheetRegistry";
+import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
+import { useSheetKeyboardHeight } from "./useSheetKeyboardHeight";
 
 type SheetContentProps = SheetProps & {
   isTopmost: boolean;
+  /** The height of the sheet. It is explicit, so that the content is not laid out at each frame. */
+  height: number;
   /** Reports the height at which nothing has to scroll. */
   onHeightChange: (height: number) => void;
 };
@@ -24,11 +26,12 @@ export function SheetContent({
   children,
   renderList,
   isTopmost,
+  height,
   onHeightChange,
 }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useSheetKeyboardHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -36,20 +39,20 @@ export function SheetContent({
   // The sheet grows by the keyboard's height, which lifts the content and the footer above it.
   const bottomSpacing =
     isTopmost && keyboardHeight > 0 ? keyboardHeight + 12 : Math.max(insets.bottom, 16);
-  const height = headerHeight + bodyHeight + footerHeight + bottomSpacing;
-  useEffect(() => onHeightChange(height), [height, onHeightChange]);
+  const contentHeight = headerHeight + bodyHeight + footerHeight + bottomSpacing;
+  useEffect(() => onHeightChange(contentHeight), [contentHeight, onHeightChange]);
 
   const scrollProps: SheetListProps = {
     style: styles.body,
     contentContainerStyle: styles.bodyContent,
     keyboardShouldPersistTaps: "handled",
     // A list only grows, so that the search field stays in position while the results narrow.
-    onContentSizeChange: (_width, contentHeight) =>
-      setBodyHeight((current) => (renderList ? Math.max(current, contentHeight) : contentHeight)),
+    onContentSizeChange: (_width, scrollHeight) =>
+      setBodyHeight((current) => (renderList ? Math.max(current, scrollHeight) : scrollHeight)),
   };
 
   return (
-    <View style={[styles.content, { paddingBottom: bottomSpacing }]}>
+    <View style={{ height, paddingBottom: bottomSpacing }}>
       <View
         style={styles.header}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -71,7 +74,7 @@ export function SheetContent({
       {renderList ? (
         renderList(scrollProps)
       ) : (
-        <BottomSheetScrollView {...scrollProps}>{children}</BottomSheetScrollView>
+        <SheetScrollView {...scrollProps}>{children}</SheetScrollView>
       )}
       <View
         style={footer ? styles.footer : undefined}

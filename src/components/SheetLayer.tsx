@@ -93,7 +93,12 @@ export function SheetLayer({ id, sheetProps, isOpen, isTopmost, onExited }: Shee
         onAnimate={handleAnimate}
         onClose={reopenIfMounted}
       >
-        <SheetContent {...sheetProps} isTopmost={isTopmost} onHeightChange={setContentHeight} />
+        <SheetContent
+          {...sheetProps}
+          isTopmost={isTopmost}
+          height={height}
+          onHeightChange={setContentHeight}
+        />
       </BottomSheet>
       <Pressable
         role="button"

@@ -23,10 +23,8 @@ export function SheetProvider({ children }: SheetProviderProps) {
       renderSheet: (id, props) =>
         setEntries((current) => {
           const entry = { id, props, isOpen: true };
-          const index = current.findIndex((other) => other.id === id);
-          return index === -1
-            ? [...current, entry]
-            : current.map((other) => (other.id === id ? entry : other));
+          if (!current.some((other) => other.id === id)) return [...current, entry];
+          return current.map((other) => (other.id === id ? entry : other));
         }),
       closeSheet: (id) =>
         setEntries((current) =>

@@ -32,7 +32,7 @@ export function Skeleton({
 
   useEffect(() => {
     if (isMotionReduced) return;
-    opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
   }, [isMotionReduced, opacity]);
 
   return (

@@ -7,7 +7,7 @@ export const useStyles = createThemedStyles(() => ({
     alignItems: "center",
     gap: 8,
     paddingHorizontal: 6,
-    paddingBottom: 4,
+    paddingBottom: 8,
   },
   title: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
   centeredTitle: { flexShrink: 1 },

@@ -45,6 +45,7 @@ export function SwipeActions({ actions, recycleKey, isDisabled, children }: Swip
   }, []);
   const handleClose = useCallback(() => setIsRevealed(false), []);
 
+  // The cleanup closes a revealed row at once when its item changes or it is disabled.
   useEffect(() => {
     if (!isRevealed) return;
     const row = rowRef.current;
@@ -90,7 +91,7 @@ export function SwipeActions({ actions, recycleKey, isDisabled, children }: Swip
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableClose={handleClose}
-      childrenContainerStyle={styles.row}
+      childrenContainerStyle={[styles.row, isRevealed && styles.revealedRow]}
     >
       {children}
     </Swipeable>

@@ -14,7 +14,7 @@ export const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // The basis gives equal tabs where they fit, and lets a long label widen its tab where they don't.
+  // Tabs are nearly equal, but a long label can widen its tab on a narrow phone.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -29,7 +29,7 @@ export const useStyles = createThemedStyles((colors) => ({
     height: 30,
     alignItems: "center",
     justifyContent: "center",
-    overflow: "visible",
+    backgroundColor: colors.surface,
     borderRadius: 15,
   },
   focusedIcon: { backgroundColor: colors.primarySoft },
