@@ -7,9 +7,6 @@ import { AndroidConfig, withAndroidStyles, type ConfigPlugin } from "expo/config
 import { requireApiUrl } from "./src/adapters/native/requireApiUrl";
 import { darkColors, lightColors } from "./src/styles/colors";
 
-// Expo sets NODE_ENV for release builds. Failing here prevents a build that crashes at launch.
-if (process.env.NODE_ENV === "production") requireApiUrl(process.env.EXPO_PUBLIC_API_URL);
-
 const APPLICATION_ID = "app.tessera.mobile";
 
 /** Android draws its date dialog and text handles in colorAccent, which defaults to teal. */
@@ -77,4 +74,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAndroidAccentColor(config);
+// A function, because Expo loads this module before it sets NODE_ENV and reads .env files.
+export default function createConfig(): ExpoConfig {
+  // Fails a release build that would otherwise crash at launch.
+  if (process.env.NODE_ENV === "production") requireApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  return withAndroidAccentColor(structuredClone(config));
+}

@@ -70,8 +70,7 @@ module.exports = defineConfig([
       "import/order": [
         "error",
         {
-          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
-          "newlines-between": "always",
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
           alphabetize: { order: "asc", caseInsensitive: true },
         },
       ],
@@ -130,6 +129,11 @@ module.exports = defineConfig([
     languageOptions: {
       globals: { jest: "readonly", beforeEach: "readonly", afterEach: "readonly" },
     },
+  },
+  // The rule's list of DOM properties lacks this React 19 event.
+  {
+    files: ["dev/preview/**"],
+    rules: { "react/no-unknown-property": ["error", { ignore: ["onScrollEnd"] }] },
   },
   // Playwright's fixtures call a function named use, and must destructure their first parameter.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },

@@ -1,3 +1,5 @@
+import assert from "node:assert/strict";
+
 import { runQuery } from "../../dev/environment/databases";
 import { startProxy } from "../../dev/environment/proxy";
 import { SERVER_SETTINGS } from "../../dev/environment/server-settings";
@@ -6,15 +8,13 @@ import { copyTemplate, removeDataSet } from "./data-set";
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
-function getRunVariable(name: "E2E_TEMPLATE_NAME" | "PREVIEW_URL"): string {
-  const value = process.env[name];
-  if (!value) throw new Error(`${name} is not set: global-setup.ts did not run`);
-  return value;
-}
-
 /** Starts the real server in this process, on its own copy of the sample data. */
 export async function startBackend() {
-  const dataSet = await copyTemplate(getRunVariable("E2E_TEMPLATE_NAME"));
+  const templateName = process.env.E2E_TEMPLATE_NAME;
+  const previewUrl = process.env.PREVIEW_URL;
+  assert(templateName && previewUrl, "global-setup.ts must set E2E_TEMPLATE_NAME and PREVIEW_URL");
+
+  const dataSet = await copyTemplate(templateName);
   const server = await startServer(
     loadConfig({
       ...SERVER_SETTINGS,
@@ -33,7 +33,7 @@ export async function startBackend() {
     /** Arranges what the API cannot, such as an expired session. */
     runQuery: (query: string, values?: unknown[]) => runQuery(dataSet.databaseUrl, query, values),
     /** Each device has a proxy of its own, so that one can go offline alone. */
-    startProxy: () => startProxy({ port: 0, apiUrl, previewUrl: getRunVariable("PREVIEW_URL") }),
+    startProxy: () => startProxy({ port: 0, apiUrl, previewUrl }),
     async close() {
       await server.close();
       await removeDataSet(dataSet);

@@ -2,7 +2,10 @@
 <html lang="en-GB">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, minimum-scale=1, viewport-fit=cover"
+    />
     <title>Tessera</title>
     <link rel="icon" href="data:," />
     <style>
@@ -19,6 +22,7 @@
       }
       #root {
         display: flex;
+        overflow: clip;
       }
       /* A phone draws no scrollbar track, tap highlight or focus outline around a text input. */
       * {
