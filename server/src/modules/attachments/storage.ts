@@ -12,18 +12,20 @@ import { ApiError } from "../../http/errors.js";
 const STAGING_DIRECTORY = "staging";
 const OBJECT_DIRECTORY = "objects";
 
+type StorageContext = Pick<Context, "config" | "logger">;
+
 export interface StagedObject {
   objectKey: string;
   directory: string;
 }
 
-export function getObjectDirectory({ config }: Context, objectKey: string): string {
+export function getObjectDirectory({ config }: StorageContext, objectKey: string): string {
   return path.join(config.attachmentDirectory, OBJECT_DIRECTORY, objectKey);
 }
 
 /** Runs `prepare` with an empty directory, which is removed unless it calls `storeObject`. */
 export async function withStagedObject<Result>(
-  context: Context,
+  context: StorageContext,
   prepare: (stagedObject: StagedObject) => Promise<Result>,
 ): Promise<Result> {
   const objectKey = randomUUID();
@@ -36,7 +38,10 @@ export async function withStagedObject<Result>(
   }
 }
 
-export async function storeObject(context: Context, stagedObject: StagedObject): Promise<void> {
+export async function storeObject(
+  context: StorageContext,
+  stagedObject: StagedObject,
+): Promise<void> {
   const objectDirectory = getObjectDirectory(context, stagedObject.objectKey);
   await runStorageOperation(context, async () => {
     await mkdir(path.dirname(objectDirectory), { recursive: true });
@@ -46,7 +51,7 @@ export async function storeObject(context: Context, stagedObject: StagedObject):
 
 /** Call it after the deletion of the records has committed. */
 export async function removeObjects(
-  context: Context,
+  context: StorageContext,
   objects: { objectKey: string }[],
 ): Promise<void> {
   for (const { objectKey } of objects) {
@@ -55,7 +60,10 @@ export async function removeObjects(
 }
 
 /** Removes what a process left in the staging directory when it was killed during an upload. */
-export async function removeStagedObjectsBefore(context: Context, cutoff: Date): Promise<void> {
+export async function removeStagedObjectsBefore(
+  context: StorageContext,
+  cutoff: Date,
+): Promise<void> {
   const stagingDirectory = path.join(context.config.attachmentDirectory, STAGING_DIRECTORY);
   await mkdir(stagingDirectory, { recursive: true });
   for (const objectKey of await readdir(stagingDirectory)) {
@@ -68,7 +76,7 @@ export async function removeStagedObjectsBefore(context: Context, cutoff: Date):
 
 /** Throws `storage_failed` if `operation` rejects. */
 export async function runStorageOperation<Result>(
-  context: Context,
+  context: StorageContext,
   operation: () => Promise<Result>,
 ): Promise<Result> {
   try {
@@ -79,13 +87,13 @@ export async function runStorageOperation<Result>(
 }
 
 /** Logs `error`, which names server paths, and returns the error for the client. */
-export function reportStorageError({ logger }: Context, error: unknown): ApiError {
+export function reportStorageError({ logger }: StorageContext, error: unknown): ApiError {
   logger.error({ error }, "A file operation in ATTACHMENT_DIRECTORY failed");
   return new ApiError("storage_failed", "The attachment storage is full or unavailable");
 }
 
 /** A failure is only logged: no record refers to the directory, so the request has succeeded. */
-async function removeDirectory(context: Context, directory: string): Promise<void> {
+async function removeDirectory(context: StorageContext, directory: string): Promise<void> {
   await rm(directory, { recursive: true, force: true }).catch((error: unknown) =>
     reportStorageError(context, error),
   );

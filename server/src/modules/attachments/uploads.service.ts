@@ -58,7 +58,10 @@ export async function createAttachment(
 }
 
 /** Removes location data and writes the thumbnail. Returns null if the type is not allowed. */
-async function prepareFile({ fileName, stagedObject: { directory } }: Upload) {
+export async function prepareFile({
+  fileName,
+  stagedObject: { directory },
+}: Pick<Upload, "fileName" | "stagedObject">) {
   const filePath = path.join(directory, "original");
   const mimeType = await detectMimeType(filePath, fileName);
   if (!mimeType) return null;

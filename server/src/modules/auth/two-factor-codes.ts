@@ -1,16 +1,14 @@
-import { randomInt } from "node:crypto";
 import { and, eq, isNull, lt, or } from "drizzle-orm";
 import type { Context } from "../../context.js";
 import type { Executor } from "../../database/client.js";
 import { recoveryCodes, users } from "../../database/schema/index.js";
 import { ApiError } from "../../http/errors.js";
-import { hashToken } from "../../utils/crypto.js";
+import { generateReadableCode, hashToken } from "../../utils/crypto.js";
 import { limitCodeAttempt } from "./rate-limits.js";
 import { decryptTotpSecret, findTotpStep, isTotpCode } from "./totp.js";
 
 const RECOVERY_CODE_COUNT = 10;
-/** Without 0, 1, i, l and o, which are easily confused on paper. */
-const RECOVERY_CODE_ALPHABET = "23456789abcdefghjkmnpqrstuvwxyz";
+const RECOVERY_CODE_GROUP_COUNT = 3;
 
 type CodeOwner = Pick<typeof users.$inferSelect, "id" | "totpSecret">;
 
@@ -27,7 +25,9 @@ export function consumeCode(context: Context, user: CodeOwner, input: string): P
 
 /** Stores only hashes, so the returned codes cannot be shown again. */
 export async function createRecoveryCodes(executor: Executor, userId: string): Promise<string[]> {
-  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, generateRecoveryCode);
+  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
+    generateReadableCode(RECOVERY_CODE_GROUP_COUNT),
+  );
   await executor
     .insert(recoveryCodes)
     .values(codes.map((code) => ({ userId, codeHash: hashRecoveryCode(userId, code) })));
@@ -67,14 +67,7 @@ async function consumeRecoveryCode(
   return rowCount === 1;
 }
 
-/** Returns a code such as `7kq2-mx4d-9tbe`. */
-function generateRecoveryCode(): string {
-  return "xxxx-xxxx-xxxx".replaceAll("x", () =>
-    RECOVERY_CODE_ALPHABET.charAt(randomInt(RECOVERY_CODE_ALPHABET.length)),
-  );
-}
-
-function hashRecoveryCode(userId: string, code: string): string {
+export function hashRecoveryCode(userId: string, code: string): string {
   return hashToken(`${userId} ${normalizeCode(code)}`);
 }
 
