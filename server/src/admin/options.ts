@@ -28,7 +28,9 @@ export function createChoiceOption<Choice extends string>(choices: readonly Choi
   const normalize = (text: string) => text.toLowerCase().replace(/[\s_-]/g, "");
   return z
     .string()
-    .transform((text) => choices.find((choice) => normalize(choice) === normalize(text)))
+    .transform(
+      (text): string => choices.find((choice) => normalize(choice) === normalize(text)) ?? text,
+    )
     .pipe(z.enum(choices, `must be one of ${choices.join(", ")}`))
     .describe(choices.join(", "));
 }

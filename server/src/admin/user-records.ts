@@ -1,19 +1,15 @@
-import { randomInt } from "node:crypto";
 import { eq } from "drizzle-orm";
 import type { Executor } from "../database/client.js";
 import { getFirstRow } from "../database/queries.js";
 import { users } from "../database/schema/index.js";
+import { generateReadableCode } from "../utils/crypto.js";
 
-/** Omits characters that look alike, because the password is typed on a phone. */
-const PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789";
+const PASSWORD_GROUP_COUNT = 4;
 
 type UserRow = typeof users.$inferSelect;
 
-/** Returns four groups of four characters, about 79 bits. */
 export function generatePassword(): string {
-  const generateCharacter = () => PASSWORD_ALPHABET.charAt(randomInt(PASSWORD_ALPHABET.length));
-  const generateGroup = () => Array.from({ length: 4 }, generateCharacter).join("");
-  return Array.from({ length: 4 }, generateGroup).join("-");
+  return generateReadableCode(PASSWORD_GROUP_COUNT);
 }
 
 /** The fields of a user that commands print. */

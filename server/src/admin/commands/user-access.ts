@@ -1,11 +1,10 @@
-import { eq } from "drizzle-orm";
-import { recoveryCodes } from "../../database/schema/index.js";
 import { hashPassword } from "../../modules/auth/passwords.js";
+import { clearTwoFactor } from "../../modules/auth/security.service.js";
 import { revokeUserSessions } from "../../modules/auth/sessions.service.js";
 import { defineCommand, type CommandGroup } from "../command.js";
 import { getUserByIdentifier } from "../lookups.js";
 import { userOption } from "../options.js";
-import { generatePassword, updateUser } from "../user-records.js";
+import { generatePassword, toUserOutput, updateUser } from "../user-records.js";
 
 const options = { user: userOption };
 
@@ -29,14 +28,9 @@ export const userAccessCommands: CommandGroup = {
     options,
     async run(transaction, { user }) {
       const { id } = await getUserByIdentifier(transaction, user);
-      await transaction.delete(recoveryCodes).where(eq(recoveryCodes.userId, id));
-      const output = await updateUser(transaction, id, {
-        twoFactorEnabled: false,
-        totpSecret: null,
-        totpLastStep: null,
-      });
+      await clearTwoFactor(transaction, id);
       await revokeUserSessions(transaction, id);
-      return output;
+      return toUserOutput(await getUserByIdentifier(transaction, user));
     },
   }),
 
