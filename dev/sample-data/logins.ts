@@ -16,7 +16,7 @@ export const DEMO_LOGINS = {
   tomas: {
     ...createLogin("tomas", "Tomás Rivera"),
     totpSecret: "KRSXG43FOJQSA43BNVYGYZJANNSXSIJB",
-    recoveryCodes: ["k7mq2-x9fd4", "b3tw8-n5hc6", "r4zp7-e2vj9", "g8ys3-u6ka5", "d2nx6-w7qm3"],
+    recoveryCodes: ["k7mq-2x9f-d4ra", "b3tw-8n5h-c6ye", "r4zp-7e2v-j9sk", "g8ys-3u6k-a5pn"],
   },
   /** A project member with no assigned issues, notifications or time entries. */
   sam: createLogin("sam", "Sam Whitfield"),

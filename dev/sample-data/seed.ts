@@ -1,10 +1,11 @@
-import { closeDatabase, openDatabase } from "../../server/src/database/client";
 import { insertNotifications, insertTimeEntries } from "./writers/activity";
+import { insertAttachments } from "./writers/attachments";
 import { insertComments } from "./writers/comments";
 import { insertIssues } from "./writers/issues";
 import { insertBoards, insertProjects } from "./writers/projects";
 import type { SeedOptions } from "./writers/types";
 import { insertUsers } from "./writers/users";
+import { closeDatabase, openDatabase } from "../../server/src/database/client";
 
 /** Fills an empty, migrated database in one transaction. */
 export async function seedSampleData(options: SeedOptions): Promise<void> {
@@ -17,6 +18,7 @@ export async function seedSampleData(options: SeedOptions): Promise<void> {
       await insertBoards(context);
       await insertIssues(context);
       await insertComments(context);
+      await insertAttachments(context);
       await insertNotifications(context);
       await insertTimeEntries(context);
     });

@@ -1,4 +1,5 @@
 import { addSeconds, parseISO, startOfISOWeek, subMinutes } from "date-fns";
+
 import * as schema from "../../../server/src/database/schema";
 import { ISSUES } from "../content/issues";
 import { NOTIFICATIONS, UNREAD_NOTIFICATION_COUNT } from "../content/notifications";

@@ -1,4 +1,5 @@
 import { addSeconds, subMinutes } from "date-fns";
+
 import * as schema from "../../../server/src/database/schema";
 import { addWatchers } from "../../../server/src/modules/issues/watches.service";
 import { COMMENTS, type SampleComment } from "../content/comments";
