@@ -28,6 +28,12 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// The test renderer has no native views, and the sheet warns about a scroll view without a handle.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+// Animated, which the toast uses, then finishes at once instead of updating state outside act().
+Object.defineProperty(require("react-native").Platform, "isDisableAnimations", { value: true });
+
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "DateTimePicker",
