@@ -29,6 +29,8 @@ function createProject(platform) {
     moduleNameMapper: {
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
       "^react-native-gesture-handler$": "<rootDir>/node_modules/react-native-gesture-handler/src",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     },

@@ -31,6 +31,18 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // The test renderer has no native views, and the sheet warns about a scroll view without a handle.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
+// A FlatList renders further rows from a timer, which would update state outside act().
+jest.mock("@gorhom/bottom-sheet/src/components/bottomSheetScrollable/BottomSheetFlatList", () => {
+  const { default: BottomSheetFlatList } = jest.requireActual(
+    "@gorhom/bottom-sheet/src/components/bottomSheetScrollable/BottomSheetFlatList",
+  );
+  return (props) =>
+    require("react").createElement(BottomSheetFlatList, {
+      ...props,
+      updateCellsBatchingPeriod: 600_000,
+    });
+});
+
 // Animated, which the toast uses, then finishes at once instead of updating state outside act().
 Object.defineProperty(require("react-native").Platform, "isDisableAnimations", { value: true });
 
