@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "@reduxjs/toolkit",
   "react-redux",
   "immer",
+  "otpauth",
   "stringify-entities",
   "character-entities",
 ];
