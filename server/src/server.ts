@@ -11,6 +11,9 @@ import { createRateLimiters } from "./modules/auth/rate-limits.js";
 import { createPublisher, createSocketServer } from "./realtime/socket-server.js";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+/** Longer than a reverse proxy's usual 60 seconds, so that it never reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -32,7 +35,7 @@ export async function startServer(
     publisher: createPublisher(socketServer),
     rateLimiters: createRateLimiters(database.$client),
   };
-  const httpServer = createServer(createApp(context));
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   socketServer.attach(httpServer);
 
   await once(httpServer.listen(config.port, config.host), "listening");
@@ -40,9 +43,12 @@ export async function startServer(
 
   async function close() {
     const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // A keep-alive connection stays open after its last response.
+    const interval = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     // Also closes `httpServer`, and waits for its connections to end.
     await socketServer.close();
     clearTimeout(timeout);
+    clearInterval(interval);
     await stopUploadCleanup();
     await closeDatabase(database);
   }

@@ -102,6 +102,12 @@ export async function createTestTeam(server: TestServer) {
   return { user, teammate, outsider, project, otherProject };
 }
 
+/** A team whose `user` has reported one `issue`. */
+export async function createTeamWithIssue(server: TestServer, overrides: object = {}) {
+  const team = await createTestTeam(server);
+  return { ...team, issue: await createTestIssue(team.user, team.project, overrides) };
+}
+
 export async function removeTestMember(
   { database }: TestServer,
   project: TestProject,
