@@ -1,3 +1,4 @@
+import { closeDatabase, openDatabase } from "../../server/src/database/client";
 import { insertNotifications, insertTimeEntries } from "./writers/activity";
 import { insertAttachments } from "./writers/attachments";
 import { insertComments } from "./writers/comments";
@@ -5,7 +6,6 @@ import { insertIssues } from "./writers/issues";
 import { insertBoards, insertProjects } from "./writers/projects";
 import type { SeedOptions } from "./writers/types";
 import { insertUsers } from "./writers/users";
-import { closeDatabase, openDatabase } from "../../server/src/database/client";
 
 /** Fills an empty, migrated database in one transaction. */
 export async function seedSampleData(options: SeedOptions): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Username } from "../logins";
-import { HOUR } from "./durations";
-import type { IssueKey } from "./types";
 import { drawAreaChart, drawComparisonChart } from "../media/charts";
 import { createPdf } from "../media/pdf";
+import { HOUR } from "./durations";
+import type { IssueKey } from "./types";
 
 export interface SampleAttachment {
   fileName: string;
