@@ -3,18 +3,23 @@ import Check from "lucide-react-native/icons/check";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { SwipeActions } from "@/components/SwipeActions";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/Button";
 
 import { renderComponent } from "../support/renderComponent";
 
-function IssueRow({ issueKey = "OPS-1", onDone = jest.fn(), isDisabled = false }) {
+function IssueRow({
+  issueKey = "OPS-1",
+  onDone = jest.fn(),
+  onPress = jest.fn(),
+  isDisabled = false,
+}) {
   return (
     <SwipeActions
       recycleKey={issueKey}
       isDisabled={isDisabled}
       actions={[{ label: "Done", icon: Check, tone: "success", onPress: onDone }]}
     >
-      <Text>{issueKey}</Text>
+      <Button label={issueKey} onPress={onPress} />
     </SwipeActions>
   );
 }
@@ -41,6 +46,16 @@ it("runs an action after a swipe", () => {
   fireEvent.press(queryDoneButton());
 
   expect(onDone).toHaveBeenCalledTimes(1);
+});
+
+it("ignores a press on the row during a swipe", () => {
+  const onPress = jest.fn();
+  renderComponent(<IssueRow onPress={onPress} />);
+
+  startSwipe();
+  fireEvent.press(screen.getByRole("button", { name: "OPS-1" }));
+
+  expect(onPress).not.toHaveBeenCalled();
 });
 
 it.each([

@@ -6,7 +6,6 @@ import { tones, type Tone } from "@/styles/tones";
 
 import { Sheet } from "./Sheet";
 import { SheetRow } from "./SheetRow";
-import { Text } from "./Text";
 import type { Action } from "./types";
 
 export type SheetAction = Action & {
@@ -31,17 +30,10 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
       {actions.map(({ label, icon: Icon, value, tone = "neutral", isDisabled, onPress }) => (
         <SheetRow
           key={label}
-          aria-label={value ? `${label}, ${value}` : label}
           label={label}
           color={tone === "neutral" ? "text" : tones[tone].foreground}
           leading={Icon && <Icon size={20} color={colors[tones[tone].foreground]} />}
-          trailing={
-            value ? (
-              <Text color="textSecondary" numberOfLines={1} style={{ maxWidth: "50%" }}>
-                {value}
-              </Text>
-            ) : null
-          }
+          value={value}
           isDisabled={isDisabled}
           onPress={() => {
             sheetProps.onClose();

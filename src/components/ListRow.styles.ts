@@ -11,15 +11,17 @@ export const useStyles = createThemedStyles(() => ({
   },
   valueRow: { minHeight: 50 },
   disabled: { opacity: 0.5 },
-  label: { flex: 1 },
-  valueLabel: { maxWidth: "50%" },
-  value: {
+  // With large text, the value or the trailing element wraps below the label.
+  content: {
     flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "flex-end",
-    gap: 8,
+    columnGap: 12,
+    rowGap: 4,
   },
-  valueText: { flexShrink: 1, textAlign: "right" },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+  valueText: { flexShrink: 1 },
   chevron: { marginLeft: -4 },
 }));

@@ -44,22 +44,24 @@ export function ListRow({
   const content = (
     <>
       {Icon && <Icon size={19} color={colors[foreground]} />}
-      <Text
-        variant={isNeutral ? "body" : "bodyMedium"}
-        color={isNeutral && !hasValue ? "text" : foreground}
-        style={hasValue ? styles.valueLabel : styles.label}
-      >
-        {label}
-      </Text>
-      {hasValue && (
-        <View style={styles.value}>
-          {valueLeading}
-          <Text variant="bodyMedium" numberOfLines={2} style={styles.valueText}>
-            {value}
-          </Text>
-        </View>
-      )}
-      {trailing}
+      <View style={styles.content}>
+        <Text
+          variant={isNeutral ? "body" : "bodyMedium"}
+          color={isNeutral && !hasValue ? "text" : foreground}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {hasValue && (
+          <View style={styles.value}>
+            {valueLeading}
+            <Text variant="bodyMedium" numberOfLines={2} style={styles.valueText}>
+              {value}
+            </Text>
+          </View>
+        )}
+        {trailing}
+      </View>
       {hasChevron && (
         <View style={styles.chevron}>
           <ChevronRight size={18} color={colors[foreground]} />

@@ -2,7 +2,9 @@ import { radii } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
+  label: { flexShrink: 1 },
   pill: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: 4,

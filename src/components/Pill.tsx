@@ -16,7 +16,7 @@ export function Pill({ label, tone = "neutral", icon: Icon }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
       {Icon && <Icon size={12} color={colors[foreground]} />}
-      <Text variant="pill" color={foreground} numberOfLines={1}>
+      <Text variant="pill" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -14,5 +14,6 @@ export const useStyles = createThemedStyles(() => ({
   },
   disabled: { opacity: 0.4 },
   leading: { minWidth: 22, alignItems: "center" },
-  text: { flex: 1 },
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from "./Touchable";
 type SheetRowProps = Omit<TouchableProps, "children" | "style"> & {
   label: string;
   description?: string;
+  /** Shown after the label, or below it when both do not fit on one line. */
+  value?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   color?: ColorName;
@@ -20,6 +22,7 @@ type SheetRowProps = Omit<TouchableProps, "children" | "style"> & {
 export function SheetRow({
   label,
   description,
+  value,
   leading,
   trailing,
   color,
@@ -29,21 +32,24 @@ export function SheetRow({
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={description ? `${label}, ${description}` : label}
+      aria-label={[label, description, value].filter(Boolean).join(", ")}
       feedback="highlight"
       style={[styles.row, props.isDisabled && styles.disabled]}
       {...props}
     >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
-      <View style={styles.text}>
-        <Text variant={isEmphasized ? "optionStrong" : "option"} color={color}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="metadata" color="textSecondary" numberOfLines={2}>
-            {description}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant={isEmphasized ? "optionStrong" : "option"} color={color}>
+            {label}
           </Text>
-        ) : null}
+          {description ? (
+            <Text variant="metadata" color="textSecondary" numberOfLines={2}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {value ? <Text color="textSecondary">{value}</Text> : null}
       </View>
       {trailing}
     </Touchable>

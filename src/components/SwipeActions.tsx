@@ -9,7 +9,7 @@ import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 
 import { ACTION_WIDTH, useStyles } from "./SwipeActions.styles";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { IsPressBlockedContext, Touchable } from "./Touchable";
 import type { Action } from "./types";
 
 export type SwipeAction = Action & { icon: LucideIcon; tone: Tone };
@@ -91,9 +91,9 @@ export function SwipeActions({ actions, recycleKey, isDisabled, children }: Swip
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableClose={handleClose}
-      childrenContainerStyle={[styles.row, isRevealed && styles.revealedRow]}
+      childrenContainerStyle={styles.row}
     >
-      {children}
+      <IsPressBlockedContext value={isRevealed}>{children}</IsPressBlockedContext>
     </Swipeable>
   );
 }

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { createContext, useContext, type Ref } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -9,6 +9,9 @@ import {
 
 import { useStyles } from "./Touchable.styles";
 
+/** True inside a row that is being swiped, so that ending the swipe does not press the row. */
+export const IsPressBlockedContext = createContext(false);
+
 export type TouchableProps = Omit<PressableProps, "style"> & {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
@@ -17,12 +20,22 @@ export type TouchableProps = Omit<PressableProps, "style"> & {
   isDisabled?: boolean;
 };
 
-export function Touchable({ style, feedback = "fade", isDisabled, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  feedback = "fade",
+  isDisabled,
+  onPress,
+  ...props
+}: TouchableProps) {
   const styles = useStyles();
+  const isPressBlocked = useContext(IsPressBlockedContext);
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
+      onPress={(event) => {
+        if (!isPressBlocked) onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
       {...props}
     />

@@ -9,7 +9,6 @@ import { useState } from "react";
 import { DateSheet } from "@/components/DateSheet";
 import { Sheet } from "@/components/Sheet";
 import { SheetRow } from "@/components/SheetRow";
-import { Text } from "@/components/Text";
 import { useHaptics } from "@/hooks/useHaptics";
 import { useToday } from "@/hooks/useToday";
 import { useColors } from "@/styles/theme";
@@ -37,12 +36,7 @@ export function DueDateSheet({ value, subtitle, onSelect, onClose }: PickerProps
     onClose();
   }
 
-  const renderDate = (date: string, isSelected: boolean) => (
-    <>
-      <Text color="textSecondary">{formatWeekdayDate(date, today)}</Text>
-      {isSelected && <Check size={20} color={colors.primary} />}
-    </>
-  );
+  const checkmark = <Check size={20} color={colors.primary} />;
 
   if (isCalendarOpen) {
     return (
@@ -59,7 +53,8 @@ export function DueDateSheet({ value, subtitle, onSelect, onClose }: PickerProps
           label={preset.label}
           isEmphasized={preset === selectedPreset}
           leading={<preset.Icon size={20} color={colors.textSecondary} />}
-          trailing={renderDate(preset.date, preset === selectedPreset)}
+          value={formatWeekdayDate(preset.date, today)}
+          trailing={preset === selectedPreset && checkmark}
           onPress={() => selectDate(preset.date)}
         />
       ))}
@@ -67,7 +62,8 @@ export function DueDateSheet({ value, subtitle, onSelect, onClose }: PickerProps
         label="Pick a date"
         isEmphasized={Boolean(customDate)}
         leading={<CalendarDays size={20} color={colors.textSecondary} />}
-        trailing={customDate ? renderDate(customDate, true) : null}
+        value={customDate ? formatWeekdayDate(customDate, today) : undefined}
+        trailing={customDate ? checkmark : null}
         onPress={() => setIsCalendarOpen(true)}
       />
       {value ? (
