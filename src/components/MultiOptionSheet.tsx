@@ -1,3 +1,5 @@
+import { toggleValue } from "@/utils/arrays";
+
 import { Button } from "./Button";
 import { OptionListSheet, type OptionListProps } from "./OptionListSheet";
 
@@ -10,19 +12,11 @@ type MultiOptionSheetProps<Value> = Omit<OptionListProps<Value>, "action" | "foo
 export function MultiOptionSheet<Value>({ onChange, ...props }: MultiOptionSheetProps<Value>) {
   const { selectedValues, onClose } = props;
 
-  function toggleValue(value: Value) {
-    onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter((other) => other !== value)
-        : [...selectedValues, value],
-    );
-  }
-
   return (
     <OptionListSheet
       {...props}
       optionRole="checkbox"
-      onOptionPress={toggleValue}
+      onOptionPress={(value) => onChange(toggleValue(selectedValues, value))}
       action={
         selectedValues.length > 0 ? { label: "Clear", onPress: () => onChange([]) } : undefined
       }

@@ -1,0 +1,8 @@
+import { generatedApi } from "./generated";
+
+export const {
+  useGetCurrentUserQuery,
+  useGetServerInfoQuery,
+  useLoginMutation,
+  useVerifyTwoFactorCodeMutation,
+} = generatedApi;

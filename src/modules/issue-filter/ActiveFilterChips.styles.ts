@@ -1,0 +1,6 @@
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles(() => ({
+  bar: { flexDirection: "row", alignItems: "center", gap: 12, paddingTop: 6, paddingRight: 16 },
+  chips: { gap: 8, paddingLeft: 16, paddingVertical: 6 },
+}));

@@ -1,0 +1,7 @@
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/FloatingButton";
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles((colors) => ({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  header: { backgroundColor: colors.background },
+}));

@@ -1,0 +1,31 @@
+import { Linking, View } from "react-native";
+
+import { useGetServerInfoQuery } from "@/api/auth.api";
+import { ActionLink } from "@/components/ActionLink";
+import { Text } from "@/components/Text";
+import { showToast } from "@/utils/toast";
+
+import { useStyles } from "./NoAccountNote.styles";
+
+function composeEmail(address: string) {
+  Linking.openURL(`mailto:${address}`).catch(() =>
+    showToast({ tone: "error", message: "There’s no mail app on this phone." }),
+  );
+}
+
+export function NoAccountNote() {
+  const styles = useStyles();
+  const email = useGetServerInfoQuery().data?.adminContactEmail;
+
+  return (
+    <View style={styles.note}>
+      <Text variant="metadataStrong">No account?</Text>
+      <Text variant="metadata" color="textSecondary" style={styles.text}>
+        Contact your organisation’s system administrator{email ? " at" : "."}
+      </Text>
+      {email ? (
+        <ActionLink label={email} variant="metadataStrong" onPress={() => composeEmail(email)} />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer, type NavigationState } from "@react-navigation/native";
+import { useState } from "react";
+
+import { SheetProvider } from "@/components/SheetProvider";
+import { CurrentUserContext } from "@/hooks/useCurrentUser";
+import { SignInScreen } from "@/modules/sign-in/SignInScreen";
+import { useAppSelector } from "@/store/hooks";
+import { selectCurrentUser } from "@/store/session/session.slice";
+import { useColors } from "@/styles/theme";
+
+import { RootNavigator } from "./RootNavigator";
+
+/** Shows Sign-in or the app. After an expired session the same user returns to where they were. */
+export function AuthGate() {
+  const colors = useColors();
+  const user = useAppSelector(selectCurrentUser);
+  const isResumed = useAppSelector((state) => state.session.isResumed);
+  const [navigationState, setNavigationState] = useState<NavigationState>();
+
+  if (!user) return <SignInScreen />;
+
+  return (
+    <CurrentUserContext value={user}>
+      <NavigationContainer
+        initialState={isResumed ? navigationState : undefined}
+        onReady={() => !isResumed && setNavigationState(undefined)}
+        onStateChange={setNavigationState}
+        theme={{
+          ...DefaultTheme,
+          colors: { ...DefaultTheme.colors, background: colors.background },
+        }}
+      >
+        <SheetProvider>
+          <RootNavigator />
+        </SheetProvider>
+      </NavigationContainer>
+    </CurrentUserContext>
+  );
+}

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useGetCurrentUserQuery } from "@/api/auth.api";
+import { useListProjectsQuery } from "@/api/projects.api";
+
+import { TabNavigator } from "./TabNavigator";
+import type { RootStackParamList } from "./types";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  // Every screen reads the user and the projects from the store; these keep them up to date.
+  useGetCurrentUserQuery(undefined, { selectFromResult: () => ({}) });
+  useListProjectsQuery(undefined, { selectFromResult: () => ({}) });
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
+
+import type { Adapters } from "@/adapters/types";
+import { baseApi } from "@/api/base.api";
+import { createHttpClient } from "@/api/httpClient";
+
+import { addConnectionListeners } from "./connection.listeners";
+import { reachabilityChanged } from "./connection.slice";
+import { addIssueListeners } from "./issues/issues.listeners";
+import { addQueryCacheListeners } from "./offline/queryCache.listeners";
+import { addSliceStorageListeners } from "./offline/sliceStorage";
+import { rootReducer } from "./rootReducer";
+import { addSessionListeners } from "./session/session.listeners";
+import { selectAccessToken } from "./session/session.slice";
+import { refreshSession } from "./session/session.thunks";
+import type { AppDispatch, RootState, Services } from "./types";
+
+export function createStore(adapters: Adapters) {
+  let runningRefresh: Promise<boolean> | undefined;
+
+  /** Requests that meet an expired token together share one refresh. */
+  function refreshAccessToken(rejectedToken: string | undefined): Promise<boolean> {
+    runningRefresh ??= store.dispatch(refreshSession(rejectedToken)).finally(() => {
+      runningRefresh = undefined;
+    });
+    return runningRefresh;
+  }
+
+  const httpClient = createHttpClient({
+    apiUrl: adapters.apiUrl,
+    getAccessToken: (): string | undefined => selectAccessToken(store.getState()),
+    refreshAccessToken,
+    onReachabilityChange: (isReachable): void => {
+      store.dispatch(reachabilityChanged(isReachable));
+    },
+  });
+  const services: Services = { adapters, httpClient, refreshAccessToken };
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  addSessionListeners(listeners.startListening);
+  addSliceStorageListeners(listeners.startListening);
+  addQueryCacheListeners(listeners.startListening);
+  addConnectionListeners(listeners.startListening);
+  addIssueListeners(listeners.startListening);
+
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk the whole state, thousands of issues, on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createStore>;

@@ -1,0 +1,33 @@
+import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
+
+import { baseApi } from "@/api/base.api";
+
+import { connectionSlice } from "./connection.slice";
+import { pendingEditsSlice } from "./issues/pendingEdits.slice";
+import { lastSyncSlice } from "./lastSync.slice";
+import { myIssuesSlice } from "./myIssues.slice";
+import { sessionSlice } from "./session/session.slice";
+import { settingsSlice } from "./settings.slice";
+
+const combinedReducer = combineSlices(
+  baseApi,
+  connectionSlice,
+  lastSyncSlice,
+  myIssuesSlice,
+  pendingEditsSlice,
+  sessionSlice,
+  settingsSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Replaces the previous account's state with the slices stored for the account that signs in. */
+export const slicesLoaded = createAction<Partial<RootState>>("account/slicesLoaded");
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && slicesLoaded.match(action)) {
+    const { api, connection, session, settings } = state;
+    return combinedReducer({ ...action.payload, api, connection, session, settings }, action);
+  }
+  return combinedReducer(state, action);
+}

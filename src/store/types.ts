@@ -1,0 +1,24 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from "@reduxjs/toolkit";
+import type { AxiosInstance } from "axios";
+
+import type { Adapters } from "@/adapters/types";
+
+import type { RootState } from "./rootReducer";
+
+export type { RootState };
+
+/** The third argument of every thunk. */
+export type Services = {
+  adapters: Adapters;
+  httpClient: AxiosInstance;
+  refreshAccessToken: (rejectedToken: string | undefined) => Promise<boolean>;
+};
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
