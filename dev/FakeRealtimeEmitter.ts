@@ -1,4 +1,5 @@
-import type { ConnectRealtime, RealtimeEvent, RealtimeOptions } from "@/api/realtime.types";
+import type { RealtimeEvent } from "@/api/generated";
+import type { ConnectRealtime, RealtimeOptions } from "@/api/realtime.types";
 
 /** Stands in for the socket. Pass its connectRealtime as the adapter of that name. */
 export class FakeRealtimeEmitter {

@@ -297,6 +297,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.notificationPrefsPatch,
       }),
     }),
+    openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+      query: () => ({ url: `/socket.io/` }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -536,6 +539,8 @@ export type UpdateNotificationPrefsApiResponse = /** status 200 OK */ Notificati
 export type UpdateNotificationPrefsApiArg = {
   notificationPrefsPatch: NotificationPrefsPatch;
 };
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = void;
 export type ServerInfo = {
   adminContactEmail: string | null;
 };
@@ -840,3 +845,41 @@ export type NotificationPrefsPatch = {
   mentioned?: boolean;
   due_changed?: boolean;
 };
+export type IssueEvent = {
+  issueId: string;
+  projectId: string;
+};
+export type CommentEvent = {
+  issueId: string;
+  commentId: string;
+};
+export type NotificationNewEvent = {
+  notificationId: string;
+  issueId: string;
+};
+export type NotificationReadEvent = {};
+export type RealtimeEvent =
+  | {
+      name: "issue:updated";
+      payload: IssueEvent;
+    }
+  | {
+      name: "board:moved";
+      payload: IssueEvent;
+    }
+  | {
+      name: "comment:created";
+      payload: CommentEvent;
+    }
+  | {
+      name: "comment:updated";
+      payload: CommentEvent;
+    }
+  | {
+      name: "notification:new";
+      payload: NotificationNewEvent;
+    }
+  | {
+      name: "notification:read";
+      payload: NotificationReadEvent;
+    };

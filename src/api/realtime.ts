@@ -1,6 +1,7 @@
 import { io } from "socket.io-client";
 
-import type { ConnectRealtime, RealtimeEvent } from "./realtime.types";
+import type { RealtimeEvent } from "./generated";
+import type { ConnectRealtime } from "./realtime.types";
 
 const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 10_000;

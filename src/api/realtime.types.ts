@@ -1,10 +1,4 @@
-import type { CommentEvent, IssueEvent, NotificationNewEvent } from "./generated";
-
-export type RealtimeEvent =
-  | { name: "issue:updated" | "board:moved"; payload: IssueEvent }
-  | { name: "comment:created" | "comment:updated"; payload: CommentEvent }
-  | { name: "notification:new"; payload: NotificationNewEvent }
-  | { name: "notification:read" };
+import type { RealtimeEvent } from "./generated";
 
 export type RealtimeOptions = {
   apiUrl: string;

@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { RealtimeEvent } from "@/api/realtime.types";
+import type { RealtimeEvent } from "@/api/generated";
 
 export const connectionSlice = createSlice({
   name: "connection",

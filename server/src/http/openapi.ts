@@ -3,7 +3,7 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from "@asteasolutions/zod-to-openapi";
-import type { z } from "zod";
+import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { eventPayloadSchemas } from "../realtime/events.js";
 import { apiErrorBodySchema } from "./errors.js";
@@ -13,9 +13,9 @@ export function createOpenApiDocument(routes: Route[]) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent("securitySchemes", "accessToken", { type: "http", scheme: "bearer" });
   for (const route of routes) registry.registerPath(describeRoute(route));
+  registry.registerPath(describeSocket());
 
-  const definitions = [...registry.definitions, ...Object.values(eventPayloadSchemas)];
-  return new OpenApiGeneratorV31(definitions).generateDocument({
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: "3.1.0",
     info: { title: "Tessera API", version: "1.0.0" },
     "x-limits": LIMITS,
@@ -36,6 +36,22 @@ function describeRoute({ definition, isPublic }: Route): RouteConfig {
       ...(openApi?.responses ?? describeSuccessResponses(definition)),
       default: { description: "Error", content: describeJson(apiErrorBodySchema) },
     },
+  };
+}
+
+/** OpenAPI has no notation for sockets, so the events are given as the upgrade's response. */
+function describeSocket(): RouteConfig {
+  const eventSchemas = Object.entries(eventPayloadSchemas).map(([name, payload]) =>
+    z.object({ name: z.literal(name), payload }),
+  );
+  const content = describeJson(z.union(eventSchemas).meta({ id: "RealtimeEvent" }));
+  return {
+    operationId: "openSocket",
+    summary: "Open a Socket.IO connection, with the access token as auth.token",
+    method: "get",
+    path: "/socket.io/",
+    security: [],
+    responses: { 101: { description: "The events that the connection receives", content } },
   };
 }
 
