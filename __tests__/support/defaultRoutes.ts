@@ -36,6 +36,11 @@ export function addDefaultRoutes(server, data) {
 
   server.on("GET /issues/:id", ({ params }) => findIssue(params.id) ?? httpError(404, "not_found"));
 
+  server.on("GET /issues/:id/comments", ({ params }) => ({
+    items: (data.comments ?? []).filter((comment) => comment.issueId === params.id),
+    nextCursor: null,
+  }));
+
   server.on("GET /issues/counts", ({ query }) => {
     const columnIds = filterIssues(query).map((issue) => issue.columnId);
     const countIssues = (columnId) => columnIds.filter((other) => other === columnId).length;

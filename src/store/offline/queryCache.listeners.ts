@@ -14,7 +14,13 @@ type QueryEntry = NonNullable<RootState["api"]["queries"][string]>;
 const PINNED_ENDPOINTS = ["listProjects", "listAssignedIssues"];
 
 /** The queries that stay readable offline and after a restart. */
-const STORED_ENDPOINTS = [...PINNED_ENDPOINTS, "countIssues", "getIssue", "listIssuePages"];
+const STORED_ENDPOINTS = [
+  ...PINNED_ENDPOINTS,
+  "countIssues",
+  "getIssue",
+  "listIssueComments",
+  "listIssuePages",
+];
 
 /** Serialising a long list takes several frames, so a burst of changes is written once. */
 const WRITE_DELAY_MS = 300;
