@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import Check from "lucide-react-native/icons/check";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { SwipeActions } from "@/components/SwipeActions";
 import { Button } from "@/components/Button";
+import { SwipeActions } from "@/components/SwipeActions";
 
 import { renderComponent } from "../support/renderComponent";
 
