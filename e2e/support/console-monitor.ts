@@ -4,6 +4,10 @@ const IGNORED_MESSAGES = [
   // Chromium logs each failed request, and tests cause those on purpose.
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
+  // react-native-web's development notices about options that are correct on a phone.
+  /^Animated: `useNativeDriver` is not supported/,
+  /^props\.pointerEvents is deprecated/,
+  /^"(shadow|textShadow)\*" style props are deprecated/,
 ];
 
 /** Collects the uncaught errors, console errors and console warnings of pages. */

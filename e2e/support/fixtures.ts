@@ -20,7 +20,7 @@ type Fixtures = {
   consoleMonitor: ConsoleMonitor;
   createApi: (login: Login) => Promise<ApiClient>;
   /** Opens another signed-in phone, with its own storage and network. */
-  openDevice: (login: Login, deepLinkPath?: string) => Promise<{ page: Page; network: Network }>;
+  openDevice: (login: Login, issueKey?: string) => Promise<{ page: Page; network: Network }>;
 };
 
 function getNetwork(proxy: RunningProxy): Network {
@@ -66,13 +66,13 @@ export const test = base.extend<Fixtures>({
 
   openDevice: async ({ browser, backend, consoleMonitor }, use) => {
     const resources: { close: () => Promise<void> }[] = [];
-    await use(async (login, deepLinkPath) => {
+    await use(async (login, issueKey) => {
       const proxy = await backend.startProxy();
       const context = await browser.newContext({ baseURL: proxy.url });
       resources.push(context, proxy);
       const page = await context.newPage();
       await preparePage(page, consoleMonitor);
-      await signIn(page, login, deepLinkPath);
+      await signIn(page, login, issueKey);
       return { page, network: getNetwork(proxy) };
     });
     for (const resource of resources) await resource.close();

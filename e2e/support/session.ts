@@ -4,6 +4,7 @@ import { TOTP } from "otpauth";
 import type { Session, TwoFactorChallenge } from "@/api/generated";
 
 import { API_PATH, PREVIEW_SESSION_KEY } from "../../dev/constants";
+import { openIssue } from "./navigation";
 import { sendRequest } from "./send-request";
 
 export type Login = { username: string; password: string; totpSecret?: string };
@@ -31,8 +32,8 @@ export async function createSession(
   });
 }
 
-/** Skips the sign-in form. Opens My Issues, or deepLinkPath such as /issues/OPS-42. */
-export async function signIn(page: Page, login: Login, deepLinkPath?: string): Promise<Session> {
+/** Stores a session for the app's next launch. */
+export async function storeSession(page: Page, login: Login): Promise<Session> {
   const session = await createSession(page.request, API_PATH, login);
 
   // Any document of the preview's origin gives access to its localStorage.
@@ -41,8 +42,14 @@ export async function signIn(page: Page, login: Login, deepLinkPath?: string): P
     key: PREVIEW_SESSION_KEY,
     value: JSON.stringify(session),
   });
+  return session;
+}
 
-  await page.goto(deepLinkPath ?? "/");
-  if (!deepLinkPath) await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
+/** Skips the sign-in form and waits for My Issues. With issueKey, then opens that issue. */
+export async function signIn(page: Page, login: Login, issueKey?: string): Promise<Session> {
+  const session = await storeSession(page, login);
+  await page.goto("/");
+  await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
+  if (issueKey) await openIssue(page, issueKey);
   return session;
 }

@@ -39,6 +39,10 @@
       textarea {
         min-width: 0;
       }
+      /* Expo's refresh indicator would cover the first tab, also in screenshots. */
+      .__expo_fast_refresh {
+        display: none !important;
+      }
       .phone-backdrop {
         flex: 1;
         display: grid;
