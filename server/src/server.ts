@@ -5,6 +5,7 @@ import { createApp } from "./app.js";
 import type { Config } from "./config.js";
 import type { Context } from "./context.js";
 import { closeDatabase, openDatabase } from "./database/client.js";
+import { assertDatabaseMigrated } from "./database/migrate.js";
 import { createLogger } from "./logger.js";
 import { startUploadCleanup } from "./modules/attachments/upload-cleanup.js";
 import { createRateLimiters } from "./modules/auth/rate-limits.js";
@@ -21,13 +22,15 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-/** The database must be migrated. With `config.port` 0, the system chooses a free port. */
+/** Rejects unless the database is reachable and migrated. `config.port` 0 selects a free port. */
 export async function startServer(
   config: Config,
   logger = createLogger(config.logLevel),
 ): Promise<RunningServer> {
   const database = openDatabase(config.databaseUrl);
-  const socketServer = createSocketServer(database, logger);
+  await assertDatabaseMigrated(database);
+
+  const socketServer = await createSocketServer(database, logger);
   const context: Context = {
     config,
     database,

@@ -3,6 +3,7 @@ import pg from "pg";
 
 export const UNIQUE_VIOLATION = "23505";
 export const FOREIGN_KEY_VIOLATION = "23503";
+export const UNDEFINED_TABLE = "42P01";
 
 /** SQL states: connection exception, too many connections, shutdown, database not accepting connections. */
 const UNAVAILABLE_STATE_PATTERN = /^(08...|53300|57P0.|55000)$/;

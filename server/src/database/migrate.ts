@@ -1,7 +1,10 @@
 import { fileURLToPath } from "node:url";
 import { sql } from "drizzle-orm";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import { closeDatabase, openDatabase } from "./client.js";
+import { ConfigError } from "../config.js";
+import { closeDatabase, openDatabase, type Executor } from "./client.js";
+import { getDatabaseError, UNDEFINED_TABLE } from "./errors.js";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 
@@ -16,5 +19,21 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     });
   } finally {
     await closeDatabase(database);
+  }
+}
+
+export async function assertDatabaseMigrated(executor: Executor): Promise<void> {
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
+  if ((await countAppliedMigrations(executor)) < migrations.length) {
+    throw new ConfigError("The database has pending migrations. Run `npm run migrate` first.");
+  }
+}
+
+async function countAppliedMigrations(executor: Executor): Promise<number> {
+  try {
+    return await executor.$count(sql`drizzle.__drizzle_migrations`);
+  } catch (error) {
+    if (getDatabaseError(error)?.code === UNDEFINED_TABLE) return 0;
+    throw error;
   }
 }

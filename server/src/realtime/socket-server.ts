@@ -1,8 +1,9 @@
+import { once } from "node:events";
 import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Pool, PoolClient } from "pg";
 import type { Logger } from "pino";
 import { Server, type Socket } from "socket.io";
 import type { Database } from "../database/client.js";
-import type { ErrorCode } from "../http/errors.js";
 import { findCaller } from "../modules/auth/authentication.js";
 import type { Publisher } from "./events.js";
 import { getSessionRoom, getUserRoom } from "./rooms.js";
@@ -10,7 +11,7 @@ import { getSessionRoom, getUserRoom } from "./rooms.js";
 /** Clients send nothing but their handshake. */
 const MAX_MESSAGE_BYTES = 4096;
 
-export function createSocketServer(database: Database, logger: Logger): Server {
+export async function createSocketServer(database: Database, logger: Logger): Promise<Server> {
   const socketServer = new Server({
     // Long polling would need sticky sessions across server processes.
     transports: ["websocket"],
@@ -22,15 +23,16 @@ export function createSocketServer(database: Database, logger: Logger): Server {
   });
 
   socketServer.use((socket, next) => {
-    const rejectConnection = (code: ErrorCode) => next(new Error(code));
     joinCallerRooms(database, socket).then(
-      (isAuthenticated) => (isAuthenticated ? next() : rejectConnection("unauthorized")),
+      (isAuthenticated) => next(isAuthenticated ? undefined : new Error("unauthorized")),
       (error: unknown) => {
         logger.error({ error }, "Socket authentication failed");
-        rejectConnection("service_unavailable");
+        // A client gives up after a rejection, but reconnects by itself after a closed transport.
+        socket.conn.close();
       },
     );
   });
+  await waitForAdapterSubscription(database.$client);
   return socketServer;
 }
 
@@ -41,6 +43,15 @@ export function createPublisher(socketServer: Server): Publisher {
       if (userIds.length > 0) socketServer.to(userIds.map(getUserRoom)).emit<string>(name, payload);
     },
   };
+}
+
+/**
+ * The adapter has no ready event. It takes the pool's next connection and sends LISTEN; before that
+ * completes it misses messages, and closing it would leak the connection.
+ */
+async function waitForAdapterSubscription(pool: Pool): Promise<void> {
+  const [client] = (await once(pool, "acquire")) as [PoolClient];
+  await once(client, "drain");
 }
 
 async function joinCallerRooms(database: Database, socket: Socket): Promise<boolean> {

@@ -1,7 +1,11 @@
 import type { Column } from "drizzle-orm";
 import { z } from "zod";
 import { issues } from "../../database/schema/index.js";
-import { cursorTimestampSchema, type SortKey } from "../../http/pagination.js";
+import {
+  createdAtSortKeySchema,
+  cursorTimestampSchema,
+  type SortKey,
+} from "../../http/pagination.js";
 import { uuidSchema } from "../../http/validation.js";
 import type { IssueSort } from "./issue-list.schemas.js";
 import { prioritySchema, type IssueSummary } from "./issues.schemas.js";
@@ -16,7 +20,7 @@ interface SortDefinition {
 export const ISSUE_SORTS: Record<IssueSort, SortDefinition> = {
   created: {
     columns: [issues.createdAt, issues.id],
-    sortKeySchema: z.tuple([cursorTimestampSchema, uuidSchema]),
+    sortKeySchema: createdAtSortKeySchema,
     getSortKey: (issue) => [issue.createdAt, issue.id],
   },
   updated: {
