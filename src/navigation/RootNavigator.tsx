@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useGetCurrentUserQuery } from "@/api/auth.api";
 import { useListProjectsQuery } from "@/api/projects.api";
+import { IssueDetailScreen } from "@/modules/issue-detail/IssueDetailScreen";
 
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./types";
@@ -16,6 +17,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
     </Stack.Navigator>
   );
 }
