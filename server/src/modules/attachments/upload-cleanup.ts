@@ -8,11 +8,13 @@ const DAY_MS = 24 * HOUR_MS;
 /** Long enough for a draft on a phone to keep its files. */
 const UNATTACHED_RETENTION_MS = 30 * DAY_MS;
 
+type CleanupContext = Pick<Context, "config" | "database" | "logger">;
+
 /**
  * Deletes abandoned uploads now and every hour, and returns the function that stops it.
  * Several processes can run it at once.
  */
-export function startUploadCleanup(context: Context): () => Promise<void> {
+export function startUploadCleanup(context: CleanupContext): () => Promise<void> {
   const runCleanup = () =>
     deleteAbandonedUploads(context).catch((error: unknown) =>
       context.logger.error({ error }, "The cleanup of abandoned uploads failed"),
@@ -28,7 +30,7 @@ export function startUploadCleanup(context: Context): () => Promise<void> {
   };
 }
 
-async function deleteAbandonedUploads(context: Context): Promise<void> {
+async function deleteAbandonedUploads(context: CleanupContext): Promise<void> {
   const deletedRows = await context.database
     .delete(attachments)
     .where(
