@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { sanitizeComment, sanitizeDescription } from "../../src/rich-text/sanitize.js";
 
-const PARAMETERS = { seed: 4217, numRuns: 500 };
+const PARAMETERS = { numRuns: 500 };
 const ID = "0b0e1c52-6f0e-4a57-9a53-0d1f6c1b7a01";
 
 const tagName = fc.constantFrom(
