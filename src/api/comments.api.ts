@@ -1,7 +1,7 @@
 import { generatedApi, type Comment, type CommentPage } from "./generated";
 import { LIMITS } from "./limits.generated";
 
-export const commentsApi = generatedApi.injectEndpoints({
+export const commentsApi = generatedApi.enhanceEndpoints({ addTagTypes: ["CommentList"] }).injectEndpoints({
   endpoints: (build) => ({
     /** Loads all comments of one issue, because a reply on the last page belongs under any parent. */
     listIssueComments: build.query<Comment[], string>({
@@ -18,6 +18,7 @@ export const commentsApi = generatedApi.injectEndpoints({
         } while (cursor);
         return { data: comments };
       },
+      providesTags: (_comments, _error, id) => [{ type: "CommentList", id }],
     }),
   }),
 });
