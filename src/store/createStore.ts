@@ -4,6 +4,7 @@ import type { Adapters } from "@/adapters/types";
 import { baseApi } from "@/api/base.api";
 import { createHttpClient } from "@/api/httpClient";
 
+import { addCommentListeners } from "./comments/comments.listeners";
 import { addConnectionListeners } from "./connection.listeners";
 import { reachabilityChanged } from "./connection.slice";
 import { addIssueListeners } from "./issues/issues.listeners";
@@ -42,6 +43,7 @@ export function createStore(adapters: Adapters) {
   addQueryCacheListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
   addIssueListeners(listeners.startListening);
+  addCommentListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: rootReducer,

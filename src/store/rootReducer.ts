@@ -2,6 +2,9 @@ import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolki
 
 import { baseApi } from "@/api/base.api";
 
+import { commentDraftsSlice } from "./comments/commentDrafts.slice";
+import { commentOutboxSlice } from "./comments/commentOutbox.slice";
+import { pendingCommentChangesSlice } from "./comments/pendingCommentChanges.slice";
 import { connectionSlice } from "./connection.slice";
 import { pendingEditsSlice } from "./issues/pendingEdits.slice";
 import { lastSyncSlice } from "./lastSync.slice";
@@ -11,9 +14,12 @@ import { settingsSlice } from "./settings.slice";
 
 const combinedReducer = combineSlices(
   baseApi,
+  commentDraftsSlice,
+  commentOutboxSlice,
   connectionSlice,
   lastSyncSlice,
   myIssuesSlice,
+  pendingCommentChangesSlice,
   pendingEditsSlice,
   sessionSlice,
   settingsSlice,

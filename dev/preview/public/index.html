@@ -39,6 +39,10 @@
       textarea {
         min-width: 0;
       }
+      /* A native multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Expo's refresh indicator would cover the first tab, also in screenshots. */
       .__expo_fast_refresh {
         display: none !important;
