@@ -1,8 +1,6 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
-export const UNIQUE_VIOLATION = "23505";
-export const FOREIGN_KEY_VIOLATION = "23503";
 export const UNDEFINED_TABLE = "42P01";
 
 /** SQL states: connection exception, too many connections, shutdown, database not accepting connections. */

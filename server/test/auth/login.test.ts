@@ -1,7 +1,10 @@
+import { eq } from "drizzle-orm";
 import { afterAll, describe, expect, it } from "vitest";
+import { users } from "../../src/database/schema/index.js";
 import { hashPassword } from "../../src/modules/auth/passwords.js";
 import { logIn } from "../support/auth.js";
 import { createTestUser, deactivateTestUser } from "../support/factories.js";
+import { countBlockedQueries } from "../support/test-database.js";
 import { createApiClient, startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer();
@@ -63,6 +66,20 @@ describe("POST /auth/login", () => {
     const { status, body } = await logIn(server, user, "wrong");
 
     await logIn(server, { ...user, username: "unknown" }).expect(status, body);
+  });
+
+  it("rejects a password that is replaced during the sign-in", async () => {
+    const user = await createTestUser(server);
+    const passwordHash = await hashPassword("another password");
+
+    const { response } = await server.database.transaction(async (transaction) => {
+      await transaction.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+      const response = Promise.resolve(logIn(server, user));
+      await expect.poll(() => countBlockedQueries(server.database)).toBe(1);
+      return { response };
+    });
+
+    expect((await response).body.code).toBe("invalid_credentials");
   });
 
   it("rejects a deactivated user", async () => {

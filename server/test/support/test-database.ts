@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
-import { closeDatabase, openDatabase } from "../../src/database/client.js";
+import { sql } from "drizzle-orm";
+import { closeDatabase, openDatabase, type Database } from "../../src/database/client.js";
 import { migrateDatabase } from "../../src/database/migrate.js";
 
 /** Used only to create and drop the test databases on the same PostgreSQL server. */
@@ -33,4 +34,12 @@ export async function createTestDatabase() {
   const testDatabase = await createEmptyDatabase();
   await migrateDatabase(testDatabase.url);
   return testDatabase;
+}
+
+/** Counts the queries that are waiting for a lock. */
+export async function countBlockedQueries(database: Database) {
+  return database.$count(
+    sql`pg_stat_activity`,
+    sql`datname = current_database() and wait_event_type = 'Lock'`,
+  );
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { afterAll, describe, expect, it } from "vitest";
 import { issues } from "../../src/database/schema/index.js";
 import { logIn } from "../support/auth.js";
@@ -11,18 +11,12 @@ import {
 import { fetchIssuePage, patchIssue } from "../support/issues.js";
 import { runConcurrently } from "../support/repeat.js";
 import { startServerProcess } from "../support/server-process.js";
+import { countBlockedQueries } from "../support/test-database.js";
 import { createApiClient, startTestServer } from "../support/test-server.js";
 import { connectTestSocket } from "../support/test-socket.js";
 
 const server = await startTestServer();
 afterAll(server.close);
-
-async function countBlockedQueries() {
-  return server.database.$count(
-    sql`pg_stat_activity`,
-    sql`datname = current_database() and wait_event_type = 'Lock'`,
-  );
-}
 
 describe("two server processes", () => {
   it("share sessions and events", async () => {
@@ -61,7 +55,7 @@ describe("stopping a server process", () => {
     const { response } = await server.database.transaction(async (transaction) => {
       await transaction.select().from(issues).where(eq(issues.id, issue.id)).for("update");
       const response = Promise.resolve(patchIssue({ ...user, api }, issue, { priority: "high" }));
-      await expect.poll(countBlockedQueries).toBe(1);
+      await expect.poll(() => countBlockedQueries(server.database)).toBe(1);
       child.kill("SIGTERM");
       await expect.poll(() => logLines.join()).toContain("shutting down");
       return { response };

@@ -23,9 +23,19 @@ export async function logIn(
   const user = await limitLoginAttempt(rateLimiters, { account, address }, () =>
     verifyCredentials(database, account, password),
   );
-  return user.twoFactorEnabled
-    ? createChallenge(database, user.id)
-    : createSession(database, user.id);
+
+  return database.transaction(async (transaction) => {
+    // A concurrent password change either fails this check, or waits and then ends the new session.
+    const [currentUser] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for("share");
+    if (currentUser?.passwordHash !== user.passwordHash) throw createInvalidCredentialsError();
+    return currentUser.twoFactorEnabled
+      ? createChallenge(transaction, user.id)
+      : createSession(transaction, user.id);
+  });
 }
 
 export async function answerChallenge(
@@ -59,7 +69,7 @@ async function verifyCredentials(executor: Executor, identifier: string, passwor
 
   // Takes as long as a verification, so the response time does not reveal which accounts exist.
   if (!user) await hashPassword(password);
-  throw new ApiError("invalid_credentials", "identifier or password is incorrect");
+  throw createInvalidCredentialsError();
 }
 
 async function createChallenge(executor: Executor, userId: string): Promise<TwoFactorChallenge> {
@@ -90,6 +100,10 @@ async function countChallengeAttempt(executor: Executor, challengeId: string) {
     )
     .returning({ id: users.id, totpSecret: users.totpSecret });
   return user;
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError("invalid_credentials", "identifier or password is incorrect");
 }
 
 function createChallengeExpiredError(): ApiError {
