@@ -34,6 +34,7 @@ describe("every route in openapi.json", () => {
       "/auth/refresh",
       "/health",
       "/server-info",
+      "/socket.io/",
     ]);
   });
 
