@@ -1,4 +1,4 @@
-import type { Issue, IssueSummary, Project, Session, User } from "@/api/generated";
+import type { Attachment, Issue, IssueSummary, Project, Session, User } from "@/api/generated";
 
 export const maya: User = {
   id: "user-maya",
@@ -96,6 +96,27 @@ export function createIssue(number: number, fields: Partial<Issue> = {}): Issue 
     subIssues: [],
     links: [],
     attachments: [],
+    ...fields,
+  };
+}
+
+/** An image that Maya uploaded, whose URLs are valid for an hour. */
+export function createAttachment(id: string, fields: Partial<Attachment> = {}): Attachment {
+  return {
+    id,
+    issueId: null,
+    commentId: null,
+    fileName: `${id}.png`,
+    mimeType: "image/png",
+    sizeBytes: 2048,
+    uploadedBy: maya.id,
+    createdAt: "2026-01-01T00:00:00.000Z",
+    kind: "image",
+    width: 800,
+    height: 600,
+    url: `/attachments/${id}/content?variant=original`,
+    thumbnailUrl: `/attachments/${id}/content?variant=thumbnail`,
+    urlExpiresAt: new Date(Date.now() + 3_600_000).toISOString(),
     ...fields,
   };
 }

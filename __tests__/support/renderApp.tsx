@@ -12,6 +12,8 @@ import { createMockServer } from "./mockServer";
 // Fake timers let a test pass retries and delays at once, and leave no timer behind it.
 beforeEach(async () => {
   jest.useFakeTimers();
+  // The HTML renderer's profiler warns about any render while performance.now() is near zero.
+  jest.advanceTimersByTime(1000);
   await AsyncStorage.clear();
 });
 

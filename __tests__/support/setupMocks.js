@@ -100,3 +100,10 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
 });
+
+jest.mock("react-native-image-picker", () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

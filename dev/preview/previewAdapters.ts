@@ -2,7 +2,9 @@ import type { Adapters } from "@/adapters/types";
 import { connectSocket } from "@/api/realtime";
 
 import { API_PATH, PREVIEW_SESSION_KEY } from "../constants";
+import { pickPreviewFiles } from "./pickPreviewFiles";
 import { PreviewDatePicker } from "./PreviewDatePicker";
+import { PreviewImageViewer } from "./PreviewImageViewer";
 import { PreviewPager } from "./PreviewPager";
 
 export const previewAdapters: Adapters = {
@@ -24,4 +26,6 @@ export const previewAdapters: Adapters = {
   },
   Pager: PreviewPager,
   DatePicker: PreviewDatePicker,
+  pickFiles: pickPreviewFiles,
+  ImageViewer: PreviewImageViewer,
 };

@@ -33,6 +33,40 @@ export type DatePickerProps = {
   onCancel: () => void;
 };
 
+export type MediaSource = "photoCamera" | "videoCamera" | "photoLibrary" | "mediaLibrary" | "files";
+
+export type PickedFile = {
+  uri: string;
+  name: string;
+  mimeType: string;
+  /** Some document providers do not report it. */
+  sizeBytes?: number;
+  /** The file in the form that this platform's FormData streams. */
+  formPart: Blob;
+};
+
+/** A cancelled picker gives "picked" with no files. */
+export type PickResult =
+  { status: "picked"; files: PickedFile[] } | { status: "denied" } | { status: "failed" };
+
+/** A signed URL changes, so the disk cache identifies the image by cacheKey. */
+export type CachedImageSource = { uri: string; cacheKey: string };
+
+export type ViewerImage = {
+  label: string;
+  original: CachedImageSource;
+  thumbnail: CachedImageSource;
+};
+
+export type ImageViewerProps = {
+  images: ViewerImage[];
+  imageIndex: number;
+  onImageChange: (imageIndex: number) => void;
+  onClose: () => void;
+  /** Drawn over the top of the image. */
+  header: ReactElement;
+};
+
 /** What the entry point hands to the app: everything that differs between a phone and a test. */
 export type Adapters = {
   /** The server's base URL. A sub-path and a trailing slash are allowed. */
@@ -43,4 +77,8 @@ export type Adapters = {
   system: SystemAdapter;
   Pager: ComponentType<PagerProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Asks for the permission that source needs, then opens the system's picker. */
+  pickFiles: (source: MediaSource) => Promise<PickResult>;
+  /** Full screen, with zoom and paging. It is open while it is mounted. */
+  ImageViewer: ComponentType<ImageViewerProps>;
 };

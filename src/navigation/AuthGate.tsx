@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { SheetProvider } from "@/components/SheetProvider";
 import { CurrentUserContext } from "@/hooks/useCurrentUser";
+import { RichTextProvider } from "@/modules/rich-text/RichTextProvider";
 import { SignInScreen } from "@/modules/sign-in/SignInScreen";
 import { useAppSelector } from "@/store/hooks";
 import { selectCurrentUser } from "@/store/session/session.slice";
@@ -30,9 +31,11 @@ export function AuthGate() {
           colors: { ...DefaultTheme.colors, background: colors.background },
         }}
       >
-        <SheetProvider>
-          <RootNavigator />
-        </SheetProvider>
+        <RichTextProvider>
+          <SheetProvider>
+            <RootNavigator />
+          </SheetProvider>
+        </RichTextProvider>
       </NavigationContainer>
     </CurrentUserContext>
   );

@@ -33,6 +33,10 @@ export const lightColors = {
   logoAccent: "#54D39A",
   backdrop: "#0D0C1E85",
   shadow: "#16152B38",
+  mediaBackground: "#000000",
+  mediaOverlay: "#000000A6",
+  videoTile: "#332F5C",
+  onMedia: "#FFFFFF",
 };
 
 export type Colors = typeof lightColors;
@@ -73,4 +77,8 @@ export const darkColors: Colors = {
   logoAccent: "#54D39A",
   backdrop: "#05040CA3",
   shadow: "#00000073",
+  mediaBackground: "#000000",
+  mediaOverlay: "#000000A6",
+  videoTile: "#332F5C",
+  onMedia: "#FFFFFF",
 };

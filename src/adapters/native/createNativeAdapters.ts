@@ -6,7 +6,9 @@ import { connectSocket } from "@/api/realtime";
 import { AndroidDatePicker } from "./AndroidDatePicker";
 import { playHaptic } from "./haptics";
 import { IosDatePicker } from "./IosDatePicker";
+import { NativeImageViewer } from "./NativeImageViewer";
 import { NativePager } from "./NativePager";
+import { pickFiles } from "./pickFiles";
 import { system } from "./system";
 import { tokenStorage } from "./tokenStorage";
 
@@ -19,5 +21,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     system,
     Pager: NativePager,
     DatePicker: Platform.OS === "android" ? AndroidDatePicker : IosDatePicker,
+    pickFiles,
+    ImageViewer: NativeImageViewer,
   };
 }

@@ -1,0 +1,115 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect, useRef, useState } from "react";
+
+import type { PickedFile } from "@/adapters/types";
+import { attachmentsApi } from "@/api/attachments.api";
+import { toApiError, type ApiError } from "@/api/errors";
+import type { Attachment } from "@/api/generated";
+import { useAppDispatch } from "@/store/hooks";
+
+import { validateFile } from "./files";
+
+/** `id` is also the id of the attachment, so a retry cannot store the file twice. */
+export type Upload =
+  | { id: string; status: "uploading"; file: PickedFile; progress: number }
+  | { id: string; status: "failed"; file: PickedFile; error: ApiError }
+  | { id: string; status: "uploaded"; attachment: Attachment };
+
+type UploadOptions = {
+  /** Attaches each file to this issue at once. Without it, a later save attaches the files. */
+  issueId?: string;
+  /** Files that were uploaded earlier, such as those of a restored draft. Read on mount. */
+  initialAttachments?: Attachment[];
+  /** Also called for an upload that finishes after the component has unmounted. */
+  onUploaded?: (attachment: Attachment) => void;
+};
+
+const { uploadFile, deleteAttachment } = attachmentsApi.endpoints;
+
+function toFinishedUpload(attachment: Attachment): Upload {
+  return { id: attachment.id, status: "uploaded", attachment };
+}
+
+/** Checks and uploads picked files, and lists them in the order in which they were added. */
+export function useUploads({ issueId, initialAttachments = [], onUploaded }: UploadOptions = {}) {
+  const dispatch = useAppDispatch();
+  const [uploads, setUploads] = useState(() => initialAttachments.map(toFinishedUpload));
+  const requestsRef = useRef(new Map<string, { abort: () => void }>());
+  const onUploadedRef = useRef(onUploaded);
+
+  useEffect(() => {
+    onUploadedRef.current = onUploaded;
+  });
+
+  function replaceUpload(upload: Upload) {
+    setUploads((current) => current.map((other) => (other.id === upload.id ? upload : other)));
+  }
+
+  async function startUpload(id: string, file: PickedFile) {
+    const validationError = validateFile(file);
+    if (validationError)
+      return replaceUpload({ id, status: "failed", file, error: validationError });
+
+    const requests = requestsRef.current;
+    const showProgress = (progress: number) => {
+      // Axios throttles progress events, so the last one can follow the response.
+      if (requests.has(id)) replaceUpload({ id, status: "uploading", file, progress });
+    };
+    const body = { id, issueId, formPart: file.formPart, onProgress: showProgress };
+    const request = dispatch(uploadFile.initiate(body, { track: false }));
+    requests.set(id, request);
+    showProgress(0);
+
+    const { data: attachment, error } = await request;
+    const isCancelled = !requests.delete(id);
+    if (isCancelled) return;
+    if (!attachment) return replaceUpload({ id, status: "failed", file, error: toApiError(error) });
+    replaceUpload(toFinishedUpload(attachment));
+    onUploadedRef.current?.(attachment);
+  }
+
+  function addFiles(files: PickedFile[]) {
+    for (const file of files) {
+      const id = randomUUID();
+      setUploads((current) => [...current, { id, status: "uploading", file, progress: 0 }]);
+      startUpload(id, file);
+    }
+  }
+
+  function retryUpload(id: string) {
+    const upload = uploads.find((other) => other.id === id);
+    if (upload?.status === "failed") startUpload(id, upload.file);
+  }
+
+  /** Cancels the upload if it is running, and takes it off the list. */
+  function removeUpload(id: string) {
+    const upload = uploads.find((other) => other.id === id);
+    const request = requestsRef.current.get(id);
+    requestsRef.current.delete(id);
+    request?.abort();
+    // Once the last byte is sent, the server may store the file in spite of the abort.
+    if (request && upload?.status === "uploading" && upload.progress === 1) {
+      dispatch(deleteAttachment.initiate({ id }, { track: false }));
+    }
+    setUploads((current) => current.filter((other) => other.id !== id));
+  }
+
+  /** Cancels all uploads and replaces the list with `attachments`. */
+  function resetUploads(attachments: Attachment[] = []) {
+    uploads.forEach(({ id }) => removeUpload(id));
+    setUploads(attachments.map(toFinishedUpload));
+  }
+
+  return {
+    uploads,
+    attachments: uploads.flatMap((upload) =>
+      upload.status === "uploaded" ? upload.attachment : [],
+    ),
+    /** True while a file is uploading or has failed, so that saving now would leave it out. */
+    hasUnfinishedUploads: uploads.some((upload) => upload.status !== "uploaded"),
+    addFiles,
+    retryUpload,
+    removeUpload,
+    resetUploads,
+  };
+}
