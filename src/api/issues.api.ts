@@ -39,6 +39,12 @@ export const issuesApi = generatedApi
         providesTags: ["IssueList"],
       }),
 
+      /** The result is null if no issue of the user's projects has the key. */
+      findIssueId: build.query<string | null, string>({
+        query: (issueKey) => ({ url: "/issues", params: { search: issueKey } }),
+        transformResponse: (page: IssuePage) => page.items[0]?.id ?? null,
+      }),
+
       listIssuePages: build.infiniteQuery<IssuePage, IssueListQuery, string | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -55,7 +61,7 @@ export const issuesApi = generatedApi
 
 export const {
   useCountIssuesQuery,
-  useCreateIssueMutation,
+  useFindIssueIdQuery,
   useGetIssueQuery,
   useListAssignedIssuesQuery,
   useListIssuePagesInfiniteQuery,

@@ -18,6 +18,8 @@ type ChipProps = {
   onRemove?: () => void;
   isSelected?: boolean;
   tone?: Tone;
+  /** Mutes the label, which then names a field that has no value. */
+  isPlaceholder?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
 };
@@ -30,6 +32,7 @@ export function Chip({
   onRemove,
   isSelected,
   tone = "neutral",
+  isPlaceholder,
   isDisabled,
   accessibilityLabel,
 }: ChipProps) {
@@ -55,7 +58,7 @@ export function Chip({
       {leading}
       <Text
         variant={isEmphasized ? "chipStrong" : "chip"}
-        color={isTinted ? foreground : "text"}
+        color={isTinted || isPlaceholder ? foreground : "text"}
         numberOfLines={1}
         style={styles.label}
       >

@@ -16,6 +16,7 @@ const ICON_COLORS = {
 
 type IconButtonProps = {
   icon: LucideIcon;
+  iconSize?: number;
   label: string;
   onPress: () => void;
   variant?: keyof typeof ICON_COLORS;
@@ -31,6 +32,7 @@ export function IconButton({
   label,
   onPress,
   variant = "plain",
+  iconSize = variant === "plain" ? 22 : 20,
   color,
   isActive,
   badgeCount = 0,
@@ -56,7 +58,7 @@ export function IconButton({
           isActive && variant !== "filled" && styles[`${variant}Active`],
         ]}
       >
-        <Icon size={variant === "plain" ? 22 : 20} color={colors[iconColor]} />
+        <Icon size={iconSize} color={colors[iconColor]} />
       </View>
       {badgeCount > 0 && (
         <OverlayBadge count={badgeCount} color="primaryFill" style={styles.badge} />

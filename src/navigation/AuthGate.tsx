@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type NavigationState } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from "@react-navigation/native";
 import { useState } from "react";
 
 import { SheetProvider } from "@/components/SheetProvider";
@@ -10,6 +15,8 @@ import { selectCurrentUser } from "@/store/session/session.slice";
 import { useColors } from "@/styles/theme";
 
 import { RootNavigator } from "./RootNavigator";
+import type { RootStackParamList } from "./types";
+import { usePendingIssueLink } from "./usePendingIssueLink";
 
 /** Shows Sign-in or the app. After an expired session the same user returns to where they were. */
 export function AuthGate() {
@@ -17,14 +24,22 @@ export function AuthGate() {
   const user = useAppSelector(selectCurrentUser);
   const isResumed = useAppSelector((state) => state.session.isResumed);
   const [navigationState, setNavigationState] = useState<NavigationState>();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const openPendingLink = usePendingIssueLink(navigationRef);
+
+  function handleReady() {
+    if (!isResumed) setNavigationState(undefined);
+    openPendingLink();
+  }
 
   if (!user) return <SignInScreen />;
 
   return (
     <CurrentUserContext value={user}>
       <NavigationContainer
+        ref={navigationRef}
         initialState={isResumed ? navigationState : undefined}
-        onReady={() => !isResumed && setNavigationState(undefined)}
+        onReady={handleReady}
         onStateChange={setNavigationState}
         theme={{
           ...DefaultTheme,

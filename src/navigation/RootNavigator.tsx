@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useGetCurrentUserQuery } from "@/api/auth.api";
 import { useListProjectsQuery } from "@/api/projects.api";
+import { IssueByKeyScreen } from "@/modules/issue-detail/IssueByKeyScreen";
 import { IssueDetailScreen } from "@/modules/issue-detail/IssueDetailScreen";
+import { NewIssueScreen } from "@/modules/new-issue/NewIssueScreen";
 
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./types";
@@ -18,6 +20,12 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="IssueByKey" component={IssueByKeyScreen} />
+      <Stack.Screen
+        name="NewIssue"
+        component={NewIssueScreen}
+        options={{ animation: "slide_from_bottom" }}
+      />
     </Stack.Navigator>
   );
 }

@@ -11,6 +11,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   IssueDetail: { issueId: string; commentId?: string };
+  IssueByKey: { issueKey: string };
   NewIssue: { boardId?: string; columnId?: string; parentId?: string } | undefined;
   DescriptionEditor: { issueId: string };
 };

@@ -1,8 +1,6 @@
 import { useCallback } from "react";
 
-import { describeError } from "@/api/errors";
 import type { IssueSummary } from "@/api/generated";
-import { useHaptics } from "@/hooks/useHaptics";
 import { useOnlineGuard } from "@/hooks/useOnlineGuard";
 import { selectCatalog } from "@/store/catalog.selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -10,6 +8,7 @@ import { editIssue } from "@/store/issues/issues.thunks";
 import { showToast } from "@/utils/toast";
 
 import { describeEdit, type FieldPatch } from "./describeEdit";
+import { useReportEditError } from "./useReportEditError";
 
 type EditOptions = {
   /** Confirms the edit in a toast with Undo. For lists, where the row may leave the screen. */
@@ -25,19 +24,14 @@ function createUndoPatch(issue: IssueSummary, patch: FieldPatch): FieldPatch {
 export function useEditIssue() {
   const dispatch = useAppDispatch();
   const catalog = useAppSelector(selectCatalog);
-  const playHaptic = useHaptics();
+  const reportEditError = useReportEditError();
   const runIfOnline = useOnlineGuard();
 
   return useCallback(
     (issue: IssueSummary, patch: FieldPatch, { isUndoOffered }: EditOptions = {}) => {
       async function sendEdit(target: IssueSummary, targetPatch: FieldPatch) {
         const error = await dispatch(editIssue(target, targetPatch));
-        if (!error) return;
-        playHaptic("error");
-        showToast({
-          tone: "error",
-          message: `${issue.key} wasn’t changed. ${describeError(error)}`,
-        });
+        if (error) reportEditError(issue.key, error);
       }
 
       const undoPatch = createUndoPatch(issue, patch);
@@ -53,6 +47,6 @@ export function useEditIssue() {
         });
       });
     },
-    [catalog, dispatch, playHaptic, runIfOnline],
+    [catalog, dispatch, reportEditError, runIfOnline],
   );
 }

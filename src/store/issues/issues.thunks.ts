@@ -18,7 +18,7 @@ import { editStarted, issueConfirmed, oldestEditSettled } from "./pendingEdits.s
 const { endpoints, util } = issuesApi;
 
 /** Requests about one issue run one at a time, so that an older reply never overwrites a newer. */
-const enqueueIssueRequest = createTaskQueue();
+export const enqueueIssueRequest = createTaskQueue();
 
 /** Shows the server's newest version of an issue in every list, count and detail. */
 export const receiveIssue =

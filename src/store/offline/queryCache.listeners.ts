@@ -17,6 +17,7 @@ const PINNED_ENDPOINTS = ["listProjects", "listAssignedIssues"];
 const STORED_ENDPOINTS = [
   ...PINNED_ENDPOINTS,
   "countIssues",
+  "findIssueId",
   "getIssue",
   "listIssueComments",
   "listIssuePages",

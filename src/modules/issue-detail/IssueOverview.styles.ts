@@ -1,0 +1,6 @@
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles(() => ({
+  overview: { paddingHorizontal: 16, paddingTop: 4 },
+  reporter: { marginTop: 4, marginBottom: 12 },
+}));

@@ -1,0 +1,8 @@
+import { radii } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles(() => ({
+  section: { paddingHorizontal: 16 },
+  header: { paddingHorizontal: 0, paddingTop: 18, paddingBottom: 8 },
+  card: { borderRadius: radii.field },
+}));

@@ -1,0 +1,6 @@
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles(() => ({
+  form: { gap: 12, paddingHorizontal: 12, paddingTop: 8 },
+  title: { paddingHorizontal: 6, paddingVertical: 4 },
+}));
