@@ -72,7 +72,9 @@ export function CommentActionSheet({ comment, actions }: CommentActionSheetProps
     <ActionSheet
       title={isMine ? "Your comment" : `${author.displayName}’s comment`}
       subtitle={`${date} at ${formatTime(comment.createdAt)}`}
-      header={isConfirmed && <EmojiGrid emojis={QUICK_EMOJIS} comment={comment} actions={actions} />}
+      header={
+        isConfirmed && <EmojiGrid emojis={QUICK_EMOJIS} comment={comment} actions={actions} />
+      }
       actions={candidates.filter(({ isOffered }) => isOffered)}
       onClose={actions.closeSheet}
     />

@@ -31,7 +31,12 @@ export function MentionPicker({ members, onSelect }: MentionPickerProps) {
               <Text variant="optionMedium" numberOfLines={1} style={styles.name}>
                 {member.displayName}
               </Text>
-              <Text variant="metadata" color="textSecondary" numberOfLines={1} style={styles.username}>
+              <Text
+                variant="metadata"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.username}
+              >
                 {member.username}
               </Text>
             </Touchable>

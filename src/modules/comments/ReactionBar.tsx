@@ -13,7 +13,12 @@ import { formatCount } from "@/utils/plural";
 import { REACTION_HEIGHT, useStyles } from "./ReactionBar.styles";
 import type { CommentActions } from "./useCommentActions";
 
-const HIT_SLOP = { top: getHitSlop(REACTION_HEIGHT), bottom: getHitSlop(REACTION_HEIGHT), left: 3, right: 3 };
+const HIT_SLOP = {
+  top: getHitSlop(REACTION_HEIGHT),
+  bottom: getHitSlop(REACTION_HEIGHT),
+  left: 3,
+  right: 3,
+};
 
 type ReactionBarProps = {
   comment: Comment;

@@ -42,7 +42,10 @@ export function applyTextChange(
   let prefixLength = 0;
   while (prefixLength < maxLength && text[prefixLength] === nextText[prefixLength]) prefixLength++;
   let suffixLength = 0;
-  while (suffixLength < maxLength && text.at(-1 - suffixLength) === nextText.at(-1 - suffixLength)) {
+  while (
+    suffixLength < maxLength &&
+    text.at(-1 - suffixLength) === nextText.at(-1 - suffixLength)
+  ) {
     suffixLength++;
   }
 

@@ -18,7 +18,11 @@ export function createThreadItems(comments: Comment[]): ThreadItem[] {
   const items: ThreadItem[] = [{ type: "heading", commentCount }];
   for (const { parent, replies } of groups.values()) {
     if (parent.deleted && replies.length === 0) continue;
-    items.push({ type: parent.deleted ? "placeholder" : "comment", comment: parent, isReply: false });
+    items.push({
+      type: parent.deleted ? "placeholder" : "comment",
+      comment: parent,
+      isReply: false,
+    });
     for (const comment of replies) items.push({ type: "comment", comment, isReply: true });
   }
   return items;

@@ -40,7 +40,9 @@ export function useComposer(issueId: string, comments: Comment[], actions: Comme
   const findComment = (commentId: string | null | undefined) =>
     comments.find(({ id, deleted }) => id === commentId && !deleted);
 
-  const editedComment = findComment(useAppSelector((state) => selectEditedCommentId(state, issueId)));
+  const editedComment = findComment(
+    useAppSelector((state) => selectEditedCommentId(state, issueId)),
+  );
   const target = { issueId, editedCommentId: editedComment?.id };
   const draft = useAppSelector((state) => selectDraft(state, target));
   const repliedComment = findComment(draft.repliedCommentId);

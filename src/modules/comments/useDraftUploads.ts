@@ -21,7 +21,11 @@ export function useDraftUploads(target: DraftTarget) {
   }
 
   const rows: Upload[] = [
-    ...attachments.map((attachment): Upload => ({ id: attachment.id, status: "uploaded", attachment })),
+    ...attachments.map((attachment): Upload => ({
+      id: attachment.id,
+      status: "uploaded",
+      attachment,
+    })),
     ...uploads.filter(({ status }) => status !== "uploaded"),
   ];
   return { ...controls, rows, removeFile };

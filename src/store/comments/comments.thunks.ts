@@ -58,7 +58,10 @@ export const sendComment =
         }
         // A repeated create returns the stored text, so text edited since needs its own request.
         if (entry.needsUpdate) {
-          const request = endpoints.updateComment.initiate({ id, commentPatch: content }, UNTRACKED);
+          const request = endpoints.updateComment.initiate(
+            { id, commentPatch: content },
+            UNTRACKED,
+          );
           dispatch(receiveComment(await dispatch(request).unwrap()));
         }
         dispatch(outboxEntryRemoved(id));

@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 export type CommentChange =
-  | { type: "addReaction" | "removeReaction"; emoji: string; userId: string }
-  | { type: "delete" };
+  { type: "addReaction" | "removeReaction"; emoji: string; userId: string } | { type: "delete" };
 
 /** Each comment's changes are oldest first, and are sent one at a time in that order. */
 export type PendingCommentChanges = Record<string, CommentChange[]>;
