@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
 
 import { useColors } from "@/styles/theme";
 import { tones, type Tone } from "@/styles/tones";
@@ -15,6 +15,7 @@ type EmptyStateProps = {
   title: string;
   message?: string;
   action?: Action;
+  refreshControl?: ScrollViewProps["refreshControl"];
 };
 
 /** Fills the available height, and scrolls if large text needs more. */
@@ -24,6 +25,7 @@ export function EmptyState({
   title,
   message,
   action,
+  refreshControl,
 }: EmptyStateProps) {
   const styles = useStyles();
   const colors = useColors();
@@ -31,7 +33,8 @@ export function EmptyState({
 
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      alwaysBounceVertical={refreshControl !== undefined}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

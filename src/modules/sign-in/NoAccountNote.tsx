@@ -1,17 +1,11 @@
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 
 import { useGetServerInfoQuery } from "@/api/auth.api";
 import { ActionLink } from "@/components/ActionLink";
 import { Text } from "@/components/Text";
-import { showToast } from "@/utils/toast";
+import { composeEmail } from "@/utils/composeEmail";
 
 import { useStyles } from "./NoAccountNote.styles";
-
-function composeEmail(address: string) {
-  Linking.openURL(`mailto:${address}`).catch(() =>
-    showToast({ tone: "error", message: "There’s no mail app on this phone." }),
-  );
-}
 
 export function NoAccountNote() {
   const styles = useStyles();
