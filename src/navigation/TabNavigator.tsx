@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import SquareKanban from "lucide-react-native/icons/square-kanban";
 
 import { TabBar } from "@/components/TabBar";
+import { BoardScreen } from "@/modules/board/BoardScreen";
 import { MyIssuesScreen } from "@/modules/my-issues/MyIssuesScreen";
 
 import type { TabParamList } from "./types";
@@ -17,6 +19,14 @@ export function TabNavigator() {
         options={{
           title: "My Issues",
           tabBarIcon: ({ color, size }) => <CircleCheckBig color={color} size={size} />,
+        }}
+      />
+      <Tab.Screen
+        name="Board"
+        component={BoardScreen}
+        options={{
+          title: "Board",
+          tabBarIcon: ({ color, size }) => <SquareKanban color={color} size={size} />,
         }}
       />
     </Tab.Navigator>
