@@ -17,6 +17,7 @@ export const useStyles = createThemedStyles(() => ({
     minHeight: 22,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: 8,

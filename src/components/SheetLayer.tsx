@@ -1,9 +1,10 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useEffect, useMemo, useRef, useState } from "react";
-import { BackHandler, Platform, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { ANIMATION_DURATION_MS } from "@/styles/metrics";
 
 import { SheetContent } from "./SheetContent";
@@ -44,14 +45,7 @@ export function SheetLayer({ id, sheetProps, isOpen, isTopmost, onExited }: Shee
     return () => clearTimeout(exitTimer);
   }, [id, isOpen, onExited]);
 
-  useEffect(() => {
-    if (!isTopmost || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isTopmost, onClose]);
+  useHardwareBack(onClose, isTopmost);
 
   function requestClose() {
     if (isOpen) onClose();

@@ -1,14 +1,16 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { LayoutAnimation, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
-import type { IssueSort } from "@/api/generated";
+import type { IssueSort, StatusCategory } from "@/api/generated";
 import type { IssueQuery } from "@/api/issues.api";
 import { NextPageRow } from "@/components/NextPageRow";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { ANIMATION_DURATION_MS } from "@/styles/metrics";
 import { STATUS_CATEGORY_LABELS } from "@/utils/statusCategories";
 
 import { useStyles } from "./IssueSectionList.styles";
@@ -18,6 +20,8 @@ import { isLimitedToUser } from "./myIssuesQuery";
 import { TriageRow } from "./TriageRow";
 import { TriageSheet, type TriageTarget } from "./TriageSheet";
 import { useCollapsedSections } from "./useCollapsedSections";
+
+const SECTION_ANIMATION = LayoutAnimation.create(ANIMATION_DURATION_MS, "easeInEaseOut", "opacity");
 
 type IssueSectionListProps = {
   sections: IssueSection[];
@@ -29,6 +33,7 @@ type IssueSectionListProps = {
 export function IssueSectionList({ sections, query, sort, footer }: IssueSectionListProps) {
   const styles = useStyles();
   const isAssigneeShown = !isLimitedToUser(query, useCurrentUser().id);
+  const isMotionReduced = useReducedMotion();
   const pullToRefresh = usePullToRefresh();
   const { collapsedSections, toggleSection } = useCollapsedSections(query.search);
   const [triageTarget, setTriageTarget] = useState<TriageTarget | null>(null);
@@ -41,6 +46,14 @@ export function IssueSectionList({ sections, query, sort, footer }: IssueSection
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, sort]);
 
+  function animateSectionToggle(statusCategory: StatusCategory) {
+    if (!isMotionReduced) {
+      listRef.current?.prepareForLayoutAnimationRender();
+      LayoutAnimation.configureNext(SECTION_ANIMATION);
+    }
+    toggleSection(statusCategory);
+  }
+
   function renderItem({ item }: { item: ListItem }) {
     switch (item.type) {
       case "header":
@@ -50,7 +63,7 @@ export function IssueSectionList({ sections, query, sort, footer }: IssueSection
               title={STATUS_CATEGORY_LABELS[item.section.statusCategory]}
               count={item.section.issueCount}
               isCollapsed={item.isCollapsed}
-              onToggle={() => toggleSection(item.section.statusCategory)}
+              onToggle={() => animateSectionToggle(item.section.statusCategory)}
             />
           </View>
         );
