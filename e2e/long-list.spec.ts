@@ -12,12 +12,12 @@ const MAX_MOUNTED_ROW_COUNT = 80;
 /** Copies OPS-44 into Sam's otherwise empty list. OPS-1000 is the newest copy, so it comes first. */
 function insertIssues(backend) {
   return backend.runQuery(
-    `INSERT INTO issues
-     SELECT (jsonb_populate_record(issue, jsonb_build_object(
-       'id', gen_random_uuid(), 'number', $3::int + offset_index, 'key', 'OPS-' || ($3::int + offset_index),
-       'assignee_id', $2::text, 'due_date', null,
-       'created_at', issue.created_at - offset_index * interval '1 minute'))).*
-     FROM issues AS issue, generate_series(0, $4::int - 1) AS offset_index WHERE issue.id = $1`,
+    `INSERT INTO issues (id, key, assignee_id, created_at, project_id, board_id, column_id, type_id,
+       reporter_id, priority, title, folded_title)
+     SELECT gen_random_uuid(), 'OPS-' || ($3::int + copy_index), $2,
+       created_at - copy_index * interval '1 minute', project_id, board_id, column_id, type_id,
+       reporter_id, priority, title, folded_title
+     FROM issues, generate_series(0, $4::int - 1) AS copy_index WHERE id = $1`,
     [getSampleId("issue", "OPS-44"), getSampleId("user", "sam"), FIRST_NUMBER, ISSUE_COUNT],
   );
 }
@@ -33,7 +33,10 @@ test.beforeEach(async ({ page, backend }) => {
   await expect(page.getByText(`${ISSUE_COUNT} open`)).toBeVisible();
 });
 
-test("scrolling to the end while a teammate edits mounts few rows and none twice", async ({ page, createApi }) => {
+test("scrolling to the end while a teammate edits mounts few rows and none twice", async ({
+  page,
+  createApi,
+}) => {
   const api = await createApi(DEMO_LOGINS.dev);
   const lastRow = getIssueRow(page, `OPS-${FIRST_NUMBER + ISSUE_COUNT - 1}`);
 
@@ -48,7 +51,10 @@ test("scrolling to the end while a teammate edits mounts few rows and none twice
   }
 });
 
-test("the scroll position holds when a teammate takes an issue from above it", async ({ page, createApi }) => {
+test("the scroll position holds when a teammate takes an issue from above it", async ({
+  page,
+  createApi,
+}) => {
   const api = await createApi(DEMO_LOGINS.dev);
   await scrollListBy(page, 1000);
   const row = getIssueRow(page, "OPS-1018");

@@ -2,7 +2,13 @@ import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getSampleId } from "../dev/sample-data/sample-id";
 import { expect, test } from "./support/fixtures";
 import { longPress, swipe } from "./support/gestures";
-import { applyFilterChips, expectSectionCounts, getIssueRow, getListedKeys, getSearchField } from "./support/my-issues";
+import {
+  applyFilterChips,
+  expectSectionCounts,
+  getIssueRow,
+  getListedKeys,
+  getSearchField,
+} from "./support/my-issues";
 import { signIn } from "./support/session";
 
 const { maya, dev } = DEMO_LOGINS;
@@ -23,11 +29,16 @@ test("acceptance check 3: a key lists only that issue", async ({ page }) => {
   await expect.poll(() => getListedKeys(page)).toEqual(["OPS-42"]);
 });
 
-test("acceptance check 4: two filters leave the issues that match both, with two chips", async ({ page }) => {
+test("acceptance check 4: two filters leave the issues that match both, with two chips", async ({
+  page,
+}) => {
   await applyFilterChips(page, ["High", "backend"]);
 
   await expect.poll(() => getListedKeys(page)).toEqual(["OPS-18", "OPS-37"]);
-  await expect(page.getByRole("button", { name: /^Remove / })).toHaveText(["Priority: High", "Label: backend"]);
+  await expect(page.getByRole("button", { name: /^Remove / })).toHaveText([
+    "Priority: High",
+    "Label: backend",
+  ]);
 });
 
 test("a key finds a teammate's issue whatever the filters", async ({ page }) => {
@@ -38,7 +49,10 @@ test("a key finds a teammate's issue whatever the filters", async ({ page }) => 
   await expect.poll(() => getListedKeys(page)).toEqual(["OPS-44"]);
 });
 
-test("a swipe starts an issue on the server, and Undo moves it back", async ({ page, createApi }) => {
+test("a swipe starts an issue on the server, and Undo moves it back", async ({
+  page,
+  createApi,
+}) => {
   const api = await createApi(maya);
   const getColumnId = async () => (await api.getIssue("OPS-42")).columnId;
 
@@ -58,7 +72,10 @@ test("a long press reassigns an issue, which leaves the list", async ({ page }) 
   await expectSectionCounts(page, [4, 5, 20]);
 });
 
-test("counts equal their rows after my move and a teammate's unassignment", async ({ page, createApi }) => {
+test("counts equal their rows after my move and a teammate's unassignment", async ({
+  page,
+  createApi,
+}) => {
   await applyFilterChips(page, ["High"]);
   const keysBefore = await getListedKeys(page);
 
@@ -71,7 +88,10 @@ test("counts equal their rows after my move and a teammate's unassignment", asyn
   await expect(page.getByText(`${expectedKeys.length} of 29`)).toBeVisible();
 });
 
-test("an issue that a teammate assigns to me appears without a refresh", async ({ page, createApi }) => {
+test("an issue that a teammate assigns to me appears without a refresh", async ({
+  page,
+  createApi,
+}) => {
   const api = await createApi(dev);
 
   await api.patch(getIssuePath("OPS-44"), { assigneeId: getSampleId("user", "maya") });

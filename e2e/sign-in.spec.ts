@@ -9,7 +9,9 @@ const { maya, tomas, dev } = DEMO_LOGINS;
 // Tall enough for the list to mount all three section headers.
 test.use({ viewport: { width: 390, height: 1400 } });
 
-test("acceptance check 1: signing in shows my issues in three groups with their counts", async ({ page }) => {
+test("acceptance check 1: signing in shows my issues in three groups with their counts", async ({
+  page,
+}) => {
   await page.goto("/");
 
   await submitSignInForm(page, " Maya@Example.com ", maya.password);
@@ -17,7 +19,9 @@ test("acceptance check 1: signing in shows my issues in three groups with their 
   await expectSectionCounts(page, [5, 5, 20]);
 });
 
-test("acceptance check 2: a wrong code blocks access and the right one opens the app", async ({ page }) => {
+test("acceptance check 2: a wrong code blocks access and the right one opens the app", async ({
+  page,
+}) => {
   await page.goto("/");
   await submitSignInForm(page, tomas.username, tomas.password);
   const codeField = page.getByLabel("6-digit code");
@@ -33,7 +37,11 @@ test("acceptance check 2: a wrong code blocks access and the right one opens the
   await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
 });
 
-test("the reads and the socket share one refresh of an expired access token", async ({ page, backend, createApi }) => {
+test("the reads and the socket share one refresh of an expired access token", async ({
+  page,
+  backend,
+  createApi,
+}) => {
   await signIn(page, maya);
   await page.goto("about:blank");
   await backend.runQuery("UPDATE sessions SET access_expires_at = now() - interval '1 minute'");

@@ -37,6 +37,8 @@ export async function startProxy({ port, apiUrl, previewUrl }: ProxyOptions) {
     if (target) proxy.web(request, response, { target }, () => request.socket.destroy());
   });
   server.on("upgrade", (request, socket, head) => {
+    // Node removes its own error listener on an upgrade, and a closing page resets the socket.
+    socket.on("error", () => socket.destroy());
     const target = routeRequest(request);
     if (target) proxy.ws(request, socket, head, { target }, () => socket.destroy());
   });

@@ -73,7 +73,8 @@ test("triage", async ({ page }) => {
 test("long and non-Latin titles", async ({ page, createApi }) => {
   const api = await createApi(DEMO_LOGINS.maya);
   const titles = {
-    "OPS-42": "請求書のWebhookが再試行されると、お客様に二重に請求される問題を調査して修正する必要があります",
+    "OPS-42":
+      "請求書のWebhookが再試行されると、お客様に二重に請求される問題を調査して修正する必要があります",
     "WEB-118": "Ошибка входа после смены ключей подписи на тестовом стенде 🚀",
     "APP-7": "org.example.billing.InvoiceDownloadControllerIntegrationTest#testPastInvoices fails",
   };

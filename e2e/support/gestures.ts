@@ -10,10 +10,16 @@ const DIRECTIONS = {
 };
 
 const SWIPE_STEP_COUNT = 12;
+const SWIPE_END_DELAY_MS = 150;
 const LONG_PRESS_DURATION_MS = 900;
 
 export function waitForNextFrame(page: Page): Promise<number> {
   return page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+/** The page's own timer cannot overtake the app's timers on a busy machine. */
+function waitInPage(page: Page, durationMs: number) {
+  return page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), durationMs);
 }
 
 async function getCenter(target: Locator): Promise<Point> {
@@ -31,6 +37,8 @@ async function startTouch(page: Page, point: Point) {
     moveTo: (nextPoint: Point) =>
       devTools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [nextPoint] }),
     end: () => devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
+    cancel: () =>
+      devTools.send("Input.dispatchTouchEvent", { type: "touchCancel", touchPoints: [] }),
   };
 }
 
@@ -47,16 +55,15 @@ export async function swipe(target: Locator, direction: keyof typeof DIRECTIONS,
     await touch.moveTo(getPoint(step / SWIPE_STEP_COUNT));
     await waitForNextFrame(target.page());
   }
+  // Lifting a moving finger starts a fling, and Chromium uses the next tap only to stop it.
+  await waitInPage(target.page(), SWIPE_END_DELAY_MS);
   await touch.end();
 }
 
 export async function longPress(target: Locator) {
   const page = target.page();
   const touch = await startTouch(page, await getCenter(target));
-  // The page's own timer cannot overtake the app's long-press timer on a busy machine.
-  await page.evaluate(
-    (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
-    LONG_PRESS_DURATION_MS,
-  );
-  await touch.end();
+  await waitInPage(page, LONG_PRESS_DURATION_MS);
+  // Unlike a phone, Chromium would follow touchEnd with a click on whatever has opened there.
+  await touch.cancel();
 }

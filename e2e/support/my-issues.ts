@@ -15,7 +15,10 @@ export async function getListedKeys(page: Page): Promise<string[]> {
   return labels.map((label) => label.slice(0, label.indexOf(","))).sort();
 }
 
-export async function expectSectionCounts(page: Page, counts: [todo: number, inProgress: number, done: number]) {
+export async function expectSectionCounts(
+  page: Page,
+  counts: [todo: number, inProgress: number, done: number],
+) {
   for (const [index, title] of ["To do", "In progress", "Done"].entries()) {
     const header = page.getByRole("button", { name: `${title}, ${counts[index]}`, exact: true });
     await expect(header.first()).toBeVisible();

@@ -55,6 +55,11 @@ function getFoldedTitle(issue: IssueSummary) {
   return foldedTitle;
 }
 
+/** Folds the titles ahead of a search, which takes that cost off the first keystroke. */
+export function prepareTitleSearch(issues: IssueSummary[]) {
+  issues.forEach(getFoldedTitle);
+}
+
 function findIdsByName(itemsById: Map<string, { id: string; name: string }>, names: string[]) {
   const foldedNames = names.map(foldText);
   const items = [...itemsById.values()].filter((item) => foldedNames.includes(foldText(item.name)));

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import type { IssueSort } from "@/api/generated";
 import { useListAssignedIssuesQuery, type IssueQuery } from "@/api/issues.api";
@@ -7,7 +7,7 @@ import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { selectCatalog, selectProjectsQuery } from "@/store/catalog.selectors";
 import { useAppSelector } from "@/store/hooks";
 import { selectMyIssues } from "@/store/issues/issues.selectors";
-import { getSearchedKey } from "@/utils/issueFilter";
+import { getSearchedKey, prepareTitleSearch } from "@/utils/issueFilter";
 
 import { countIssues, filterSections, groupIssuesByStatusCategory } from "./issueSections";
 import { isLimitedToUser } from "./myIssuesQuery";
@@ -22,6 +22,8 @@ function useOwnSections(sort: IssueSort) {
   const catalog = useAppSelector(selectCatalog);
   const issues = useAppSelector(selectMyIssues);
   const hasProjects = projectsQuery.data !== undefined;
+
+  useEffect(() => prepareTitleSearch(issues ?? []), [issues]);
 
   const sections = useMemo(
     () => (issues && hasProjects ? groupIssuesByStatusCategory(issues, catalog, sort) : undefined),
