@@ -8,6 +8,7 @@ import { addCommentListeners } from "./comments/comments.listeners";
 import { addConnectionListeners } from "./connection.listeners";
 import { reachabilityChanged } from "./connection.slice";
 import { addIssueListeners } from "./issues/issues.listeners";
+import { addPrefetchListeners } from "./offline/prefetch.listeners";
 import { addQueryCacheListeners } from "./offline/queryCache.listeners";
 import { addSliceStorageListeners } from "./offline/sliceStorage";
 import { rootReducer } from "./rootReducer";
@@ -41,6 +42,7 @@ export function createStore(adapters: Adapters) {
   addSessionListeners(listeners.startListening);
   addSliceStorageListeners(listeners.startListening);
   addQueryCacheListeners(listeners.startListening);
+  addPrefetchListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
   addIssueListeners(listeners.startListening);
   addCommentListeners(listeners.startListening);

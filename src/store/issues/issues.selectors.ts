@@ -17,7 +17,7 @@ const selectAssignedIssuesSelector = createSelector(selectCurrentUserId, (userId
   endpoints.listAssignedIssues.select(userId),
 );
 
-const selectConfirmedMyIssues = (state: RootState) =>
+export const selectConfirmedMyIssues = (state: RootState) =>
   selectAssignedIssuesSelector(state)(state).data;
 
 /** The user's own issues with pending edits applied, or undefined until they are loaded. */

@@ -1,0 +1,112 @@
+import { randomUUID } from "node:crypto";
+
+import { DEMO_LOGINS } from "../../dev/sample-data/logins";
+import { getSampleId } from "../../dev/sample-data/sample-id";
+import { captureScreen } from "../support/capture-screen";
+import { expect, test } from "../support/fixtures";
+import { getTitleButton, getTitleInput, waitUntilStored } from "../support/issue-screens";
+import { signIn } from "../support/session";
+
+const ISSUE_ID = getSampleId("issue", "OPS-42");
+const TITLE = "Invoice webhook retries charge customers twice";
+const LONG_TITLE =
+  "請求書のウェブフックが二重に課金される — Повторные запросы списывают деньги дважды 🚀 Donaudampfschifffahrtsgesellschaftskapitänsmütze <b>x</b> & <script>";
+
+test("issue detail and its sheets", async ({ page }) => {
+  const clickButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await expect(page.getByText("1 of 2")).toBeVisible();
+  await captureScreen(page, "issue-detail");
+
+  await clickButton("More actions");
+  await captureScreen(page, "issue-detail-menu");
+  await clickButton(/^Move to board/);
+  await captureScreen(page, "issue-detail-move");
+  await page.getByRole("radio", { name: "Platform" }).click();
+
+  await clickButton("Add link");
+  await captureScreen(page, "issue-detail-link-relation");
+  await clickButton("Is blocked by");
+  await expect(page.getByRole("button", { name: /OPS-44$/ })).toBeVisible();
+  await captureScreen(page, "issue-detail-link-search");
+  await page.getByRole("searchbox").fill("UTF-8");
+  await expect(page.getByText("No issue matches")).toBeVisible();
+  await captureScreen(page, "issue-detail-link-no-match");
+});
+
+test("title editor", async ({ page, createApi }) => {
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await getTitleButton(page, TITLE).click();
+  await getTitleInput(page).fill(`${TITLE} after a timeout`);
+  await captureScreen(page, "issue-detail-title");
+
+  const api = await createApi(DEMO_LOGINS.dev);
+  await api.patch(`/issues/${ISSUE_ID}`, { title: "Webhook retries double-charge customers" });
+  await expect(page.getByText("Changed by someone else")).toBeVisible();
+  await captureScreen(page, "issue-detail-title-conflict");
+  await page.getByRole("button", { name: "View", exact: true }).click();
+  await captureScreen(page, "issue-detail-title-theirs");
+
+  await page.reload();
+  await expect(page.getByText("Your new title isn’t saved")).toBeVisible();
+  await captureScreen(page, "issue-detail-title-draft");
+});
+
+test("long and non-Latin text on a sub-issue", async ({ page, createApi }) => {
+  const api = await createApi(DEMO_LOGINS.maya);
+  const { labels } = await api.getProject("OPS");
+  const issuePath = `/issues/${getSampleId("issue", "OPS-46")}`;
+  await api.patch(issuePath, { title: LONG_TITLE, labelIds: labels.map(({ id }) => id) });
+  const links = { "WEB-118": "is_duplicated_by", "OPS-18": "is_blocked_by", "APP-7": "relates_to" };
+  for (const [key, relation] of Object.entries(links)) {
+    const toIssueId = getSampleId("issue", key);
+    await api.post(`${issuePath}/links`, { id: randomUUID(), toIssueId, relation });
+  }
+
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-46");
+  await expect(page.getByText("Is duplicated by")).toBeVisible();
+  await captureScreen(page, "issue-detail-long-text");
+  await page.getByText("Relates to").evaluate((row) => row.scrollIntoView({ block: "center" }));
+  await captureScreen(page, "issue-detail-links");
+});
+
+test("an issue without values", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.maya, "/issues/WEB-111");
+  await expect(page.getByText("Linked tickets")).toBeVisible();
+  await captureScreen(page, "issue-detail-empty");
+});
+
+test("offline", async ({ page, network }) => {
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await waitUntilStored(page, "getIssue", ISSUE_ID);
+  network.disconnect();
+  await expect(page.getByText("Offline", { exact: true }).last()).toBeVisible();
+  await captureScreen(page, "issue-detail-offline");
+
+  await page.goto("/issues/OPS-18");
+  await expect(page.getByText("The rest isn’t on your phone yet")).toBeVisible();
+  await captureScreen(page, "issue-detail-offline-row");
+
+  await page.goto("/issues/OPS-44");
+  await expect(page.getByText("This issue isn’t on your phone yet")).toBeVisible();
+  await captureScreen(page, "issue-detail-offline-uncached");
+});
+
+test("loading, failed and gone", async ({ page }) => {
+  await page.route("**/issues?search=OPS-45", () => {});
+  await page.route(`**/issues/${ISSUE_ID}`, (route) =>
+    route.fulfill({ status: 500, json: { code: "internal_error", message: "Test failure" } }),
+  );
+
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-45");
+  await expect(page.getByRole("progressbar", { name: "Loading issue" })).toBeVisible();
+  await captureScreen(page, "issue-detail-loading");
+
+  await page.goto("/issues/OPS-42");
+  await expect(page.getByText("Couldn’t load the rest of this issue")).toBeVisible();
+  await captureScreen(page, "issue-detail-failed");
+
+  await page.goto("/issues/OPS-999");
+  await expect(page.getByText("OPS-999 isn’t available")).toBeVisible();
+  await captureScreen(page, "issue-detail-gone");
+});

@@ -1,0 +1,54 @@
+import { DEMO_LOGINS } from "../../dev/sample-data/logins";
+import { captureScreen } from "../support/capture-screen";
+import { expect, test } from "../support/fixtures";
+import { getTitleInput, openNewIssue, selectFieldOption } from "../support/issue-screens";
+import { signIn } from "../support/session";
+
+const TITLE = "Retry failed exports with a growing delay";
+
+test("new issue", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.maya);
+  await openNewIssue(page);
+  await captureScreen(page, "new-issue-empty");
+
+  await selectFieldOption(page, "Project", "Operations");
+  await getTitleInput(page).fill(TITLE);
+  await captureScreen(page, "new-issue");
+
+  await getTitleInput(page).fill("Ошибка входа: 請求書が二重に課金される. ".repeat(8));
+  await captureScreen(page, "new-issue-too-long");
+
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await captureScreen(page, "new-issue-discard");
+});
+
+test("new issue that cannot be created", async ({ page, network }) => {
+  await page.route("**/issues", (route) =>
+    route.fulfill({ status: 500, json: { code: "internal_error", message: "Test failure" } }),
+  );
+  await signIn(page, DEMO_LOGINS.maya);
+  await openNewIssue(page);
+  await getTitleInput(page).fill(TITLE);
+  await page.getByRole("button", { name: "Create" }).click();
+  await expect(page.getByText("Couldn’t create the issue")).toBeVisible();
+  await captureScreen(page, "new-issue-failed");
+
+  network.disconnect();
+  await expect(page.getByText("Your text is kept")).toBeVisible();
+  await captureScreen(page, "new-issue-offline");
+
+  await selectFieldOption(page, "Project", "Research");
+  await captureScreen(page, "new-issue-no-boards");
+});
+
+test("new sub-issue", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await page.getByRole("button", { name: "Add sub-issue" }).click();
+  await captureScreen(page, "new-issue-sub-issue");
+});
+
+test("new issue without a project", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.noor);
+  await openNewIssue(page);
+  await captureScreen(page, "new-issue-no-projects");
+});
