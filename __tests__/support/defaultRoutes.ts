@@ -4,6 +4,7 @@ import { createIssuePredicate } from "@/utils/issueFilter";
 import { sortIssues } from "@/utils/issueSort";
 
 import { httpError } from "./mockServer";
+import { addNotificationRoutes } from "./notificationRoutes";
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -23,6 +24,7 @@ export function addDefaultRoutes(server, data) {
   server.on("GET /me", () => data.user);
   server.on("POST /auth/logout", () => undefined);
   server.on("GET /projects", () => ({ items: data.projects }));
+  addNotificationRoutes(server, data);
 
   server.on("GET /issues", ({ query }) => {
     const issues = sortIssues(filterIssues(query).map(toIssueSummary), query.sort ?? "created");

@@ -3,6 +3,9 @@ export function PhoneFrame() {
   return (
     <div className="phone-backdrop">
       <iframe className="phone-frame" title="Tessera" src={window.location.href} />
+      <button className="dev-button" onClick={() => window.frames[0]?.emitSamplePush()}>
+        Send a sample push
+      </button>
     </div>
   );
 }

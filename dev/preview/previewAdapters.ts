@@ -2,10 +2,13 @@ import type { Adapters } from "@/adapters/types";
 import { connectSocket } from "@/api/realtime";
 
 import { API_PATH, PREVIEW_SESSION_KEY } from "../constants";
+import { FakePushService } from "../FakePushService";
 import { pickPreviewFiles } from "./pickPreviewFiles";
 import { PreviewDatePicker } from "./PreviewDatePicker";
 import { PreviewImageViewer } from "./PreviewImageViewer";
 import { PreviewPager } from "./PreviewPager";
+
+export const pushService = new FakePushService();
 
 export const previewAdapters: Adapters = {
   apiUrl: `${window.location.origin}${API_PATH}`,
@@ -24,6 +27,7 @@ export const previewAdapters: Adapters = {
     },
     openSettings: async () => console.debug("openSettings"),
   },
+  pushService,
   Pager: PreviewPager,
   DatePicker: PreviewDatePicker,
   pickFiles: pickPreviewFiles,

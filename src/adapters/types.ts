@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from "react";
 
+import type { Notification } from "@/api/generated";
 import type { ConnectRealtime } from "@/api/realtime.types";
 import type { ThemePreference } from "@/styles/theme";
 
@@ -16,6 +17,16 @@ export type SystemAdapter = {
   /** Applies the theme to native views such as the keyboard and the date picker. */
   setColorScheme: (preference: ThemePreference) => void;
   openSettings: () => Promise<void>;
+};
+
+/** Delivers the signed-in user's notifications from a push provider. */
+export type PushService = {
+  /** Called at each sign-in, and at each launch with a stored session. */
+  register: () => Promise<void>;
+  /** Returns the function that removes the listener. */
+  onReceive: (listener: (notification: Notification) => void) => () => void;
+  /** Called when the session ends. */
+  unregister: () => Promise<void>;
 };
 
 export type PagerProps = {
@@ -75,6 +86,8 @@ export type Adapters = {
   tokenStorage: TokenStorage;
   playHaptic: (kind: HapticKind) => void;
   system: SystemAdapter;
+  /** Without one, notifications arrive only over the socket, while the app is open. */
+  pushService?: PushService;
   Pager: ComponentType<PagerProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Asks for the permission that source needs, then opens the system's picker. */

@@ -3,6 +3,8 @@ import { ConfirmSheet } from "./ConfirmSheet";
 export type DiscardSheetProps = {
   title?: string;
   message?: string;
+  confirmLabel?: string;
+  cancelLabel?: string;
   onDiscard: () => void;
   onClose: () => void;
 };
@@ -11,6 +13,8 @@ export type DiscardSheetProps = {
 export function DiscardSheet({
   title = "Discard your changes?",
   message = "What you’ve typed won’t be saved.",
+  confirmLabel = "Discard",
+  cancelLabel = "Keep editing",
   onDiscard,
   onClose,
 }: DiscardSheetProps) {
@@ -18,8 +22,8 @@ export function DiscardSheet({
     <ConfirmSheet
       title={title}
       message={message}
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      confirmLabel={confirmLabel}
+      cancelLabel={cancelLabel}
       isDestructive
       onConfirm={onDiscard}
       onClose={onClose}

@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 
 import { DiscardSheet, type DiscardSheetProps } from "@/components/DiscardSheet";
 
-type DiscardGuardOptions = Pick<DiscardSheetProps, "title" | "message"> & {
+type DiscardGuardOptions = Omit<DiscardSheetProps, "onDiscard" | "onClose"> & {
   hasChanges: boolean;
   /** Called when the user confirms, before the screen closes. */
   onDiscard?: () => void;

@@ -8,6 +8,7 @@ import { useState } from "react";
 
 import { SheetProvider } from "@/components/SheetProvider";
 import { CurrentUserContext } from "@/hooks/useCurrentUser";
+import { PushBanner } from "@/modules/notifications/PushBanner";
 import { RichTextProvider } from "@/modules/rich-text/RichTextProvider";
 import { SignInScreen } from "@/modules/sign-in/SignInScreen";
 import { useAppSelector } from "@/store/hooks";
@@ -49,6 +50,7 @@ export function AuthGate() {
         <RichTextProvider>
           <SheetProvider>
             <RootNavigator />
+            <PushBanner />
           </SheetProvider>
         </RichTextProvider>
       </NavigationContainer>

@@ -5,6 +5,10 @@ import { useListProjectsQuery } from "@/api/projects.api";
 import { IssueByKeyScreen } from "@/modules/issue-detail/IssueByKeyScreen";
 import { IssueDetailScreen } from "@/modules/issue-detail/IssueDetailScreen";
 import { NewIssueScreen } from "@/modules/new-issue/NewIssueScreen";
+import { ChangePasswordScreen } from "@/modules/security/ChangePasswordScreen";
+import { DisableTwoFactorScreen } from "@/modules/security/DisableTwoFactorScreen";
+import { EnableTwoFactorScreen } from "@/modules/security/EnableTwoFactorScreen";
+import { SecurityScreen } from "@/modules/security/SecurityScreen";
 
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./types";
@@ -26,6 +30,10 @@ export function RootNavigator() {
         component={NewIssueScreen}
         options={{ animation: "slide_from_bottom" }}
       />
+      <Stack.Screen name="Security" component={SecurityScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="EnableTwoFactor" component={EnableTwoFactorScreen} />
+      <Stack.Screen name="DisableTwoFactor" component={DisableTwoFactorScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,16 +1,23 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import Bell from "lucide-react-native/icons/bell";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import Settings from "lucide-react-native/icons/settings";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 
 import { TabBar } from "@/components/TabBar";
 import { BoardScreen } from "@/modules/board/BoardScreen";
 import { MyIssuesScreen } from "@/modules/my-issues/MyIssuesScreen";
+import { NotificationsScreen } from "@/modules/notifications/NotificationsScreen";
+import { useUnreadCount } from "@/modules/notifications/useUnreadCount";
+import { SettingsScreen } from "@/modules/settings/SettingsScreen";
 
 import type { TabParamList } from "./types";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  const unreadCount = useUnreadCount();
+
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
@@ -28,6 +35,19 @@ export function TabNavigator() {
           title: "Board",
           tabBarIcon: ({ color, size }) => <SquareKanban color={color} size={size} />,
         }}
+      />
+      <Tab.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{
+          tabBarBadge: unreadCount,
+          tabBarIcon: ({ color, size }) => <Bell color={color} size={size} />,
+        }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ tabBarIcon: ({ color, size }) => <Settings color={color} size={size} /> }}
       />
     </Tab.Navigator>
   );

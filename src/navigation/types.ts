@@ -14,6 +14,10 @@ export type RootStackParamList = {
   IssueByKey: { issueKey: string };
   NewIssue: { boardId?: string; columnId?: string; parentId?: string } | undefined;
   DescriptionEditor: { issueId: string };
+  Security: undefined;
+  ChangePassword: undefined;
+  EnableTwoFactor: undefined;
+  DisableTwoFactor: undefined;
 };
 
 // Types useNavigation() everywhere, so that modules need not import the navigators.

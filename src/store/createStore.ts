@@ -8,6 +8,7 @@ import { addCommentListeners } from "./comments/comments.listeners";
 import { addConnectionListeners } from "./connection.listeners";
 import { reachabilityChanged } from "./connection.slice";
 import { addIssueListeners } from "./issues/issues.listeners";
+import { addNotificationListeners } from "./notifications/notifications.listeners";
 import { addPrefetchListeners } from "./offline/prefetch.listeners";
 import { addQueryCacheListeners } from "./offline/queryCache.listeners";
 import { addSliceStorageListeners } from "./offline/sliceStorage";
@@ -45,6 +46,7 @@ export function createStore(adapters: Adapters) {
   addPrefetchListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
   addIssueListeners(listeners.startListening);
+  addNotificationListeners(listeners.startListening);
   addCommentListeners(listeners.startListening);
 
   const store = configureStore({

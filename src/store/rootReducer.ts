@@ -10,6 +10,7 @@ import { issueDraftsSlice } from "./issues/issueDrafts.slice";
 import { pendingEditsSlice } from "./issues/pendingEdits.slice";
 import { lastSyncSlice } from "./lastSync.slice";
 import { myIssuesSlice } from "./myIssues.slice";
+import { pendingReadsSlice } from "./notifications/pendingReads.slice";
 import { sessionSlice } from "./session/session.slice";
 import { settingsSlice } from "./settings.slice";
 
@@ -23,6 +24,7 @@ const combinedReducer = combineSlices(
   myIssuesSlice,
   pendingCommentChangesSlice,
   pendingEditsSlice,
+  pendingReadsSlice,
   sessionSlice,
   settingsSlice,
 );

@@ -4,7 +4,7 @@ import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_700Bold_Italic } from "@expo-google-fonts/inter/700Bold_Italic";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 export const fontAssets = {
   Inter_400Regular,
@@ -24,6 +24,8 @@ export const fonts = {
   bold: "Inter_700Bold",
   boldItalic: "Inter_700Bold_Italic",
 } satisfies Record<string, keyof typeof fontAssets>;
+
+export const MONOSPACE_FONT = Platform.OS === "ios" ? "Menlo" : "monospace";
 
 export const typography = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.8 },

@@ -60,6 +60,12 @@
         border-radius: 32px;
         box-shadow: 0 24px 64px rgb(22 21 43 / 30%);
       }
+      .dev-button {
+        position: fixed;
+        right: 16px;
+        bottom: 16px;
+        padding: 8px 12px;
+      }
       @media (prefers-color-scheme: dark) {
         .phone-backdrop {
           background: #2a2842;

@@ -4,12 +4,10 @@ import {
   type MixedStyleDeclaration,
   type TRenderEngineConfig,
 } from "@native-html/render";
-import { Platform } from "react-native";
 
 import type { Colors } from "@/styles/colors";
-import { fonts } from "@/styles/typography";
+import { fonts, MONOSPACE_FONT } from "@/styles/typography";
 
-const MONOSPACE_FONT = Platform.OS === "ios" ? "Menlo" : "monospace";
 const BOLD_TAG_PATTERN = /^(strong|h[1-6])$/;
 const SPACED_TAG_PATTERN = /^(p|ul|ol|blockquote|img|h[1-6])$/;
 

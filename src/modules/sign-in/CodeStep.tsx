@@ -1,12 +1,9 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { useState } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/Button";
-import { CODE_LENGTH, CodeInput } from "@/components/CodeInput";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
+import { TwoFactorCodeForm } from "@/components/TwoFactorCodeForm";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 
 import { useStyles } from "./CodeStep.styles";
@@ -19,29 +16,7 @@ type CodeStepProps = {
 
 export function CodeStep({ onSubmit, onBack }: CodeStepProps) {
   const styles = useStyles();
-  const [isRecovery, setIsRecovery] = useState(false);
-  const [code, setCode] = useState("");
-  const [error, setError] = useState<string>();
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const isComplete = isRecovery ? code.trim() !== "" : code.length === CODE_LENGTH;
   useHardwareBack(onBack);
-
-  function changeCode(nextCode: string) {
-    setCode(nextCode);
-    setError(undefined);
-  }
-
-  function switchCodeKind() {
-    setIsRecovery(!isRecovery);
-    changeCode("");
-  }
-
-  async function submitCode(submittedCode: string) {
-    if (isSubmitting) return;
-    setIsSubmitting(true);
-    setError(await onSubmit(submittedCode));
-    setIsSubmitting(false);
-  }
 
   return (
     <>
@@ -51,43 +26,7 @@ export function CodeStep({ onSubmit, onBack }: CodeStepProps) {
           Two-step verification
         </Text>
       </View>
-      <Text color="textSecondary">
-        {isRecovery
-          ? "Enter one of the recovery codes you saved. Each works once."
-          : "Enter the 6-digit code from your authenticator app."}
-      </Text>
-      {isRecovery ? (
-        <TextField
-          label="Recovery code"
-          autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
-          value={code}
-          error={error}
-          onChangeText={changeCode}
-          onSubmitEditing={() => isComplete && submitCode(code)}
-        />
-      ) : (
-        <CodeInput
-          autoFocus
-          value={code}
-          error={error}
-          onChange={changeCode}
-          onComplete={submitCode}
-        />
-      )}
-      <Button
-        label="Verify"
-        isDisabled={!isComplete}
-        isLoading={isSubmitting}
-        onPress={() => submitCode(code)}
-      />
-      <Button
-        variant="text"
-        label={isRecovery ? "Use the authenticator app" : "Use a recovery code"}
-        onPress={switchCodeKind}
-      />
+      <TwoFactorCodeForm submitLabel="Verify" hasRecoveryOption autoFocus onSubmit={onSubmit} />
     </>
   );
 }

@@ -19,8 +19,10 @@ const STORED_ENDPOINTS = [
   "countIssues",
   "findIssueId",
   "getIssue",
+  "getNotificationPrefs",
   "listIssueComments",
   "listIssuePages",
+  "listNotificationPages",
 ];
 
 /** Serialising a long list takes several frames, so a burst of changes is written once. */

@@ -34,6 +34,9 @@ export const sessionSlice = createSlice({
     sessionRefreshed: (state, { payload }: PayloadAction<Session>) => {
       state.current = payload;
     },
+    twoFactorChanged: (state, { payload: isEnabled }: PayloadAction<boolean>) => {
+      if (state.current) state.current.user.twoFactorEnabled = isEnabled;
+    },
     sessionExpired: (state) => {
       state.expiredUser = state.current?.user ?? null;
       state.current = null;
@@ -53,6 +56,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { appRestored, signedIn, sessionRefreshed, sessionExpired, signedOut } =
-  sessionSlice.actions;
+export const {
+  appRestored,
+  signedIn,
+  sessionRefreshed,
+  sessionExpired,
+  signedOut,
+  twoFactorChanged,
+} = sessionSlice.actions;
 export const { selectCurrentUser, selectAccessToken } = sessionSlice.selectors;

@@ -1,0 +1,4 @@
+const { version } = require("../../package.json");
+
+// Settings shows the version.
+module.exports = ({ config }) => ({ ...config, version });

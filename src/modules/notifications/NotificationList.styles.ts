@@ -1,0 +1,3 @@
+import { createThemedStyles } from "@/styles/theme";
+
+export const useStyles = createThemedStyles(() => ({ content: { paddingBottom: 24 } }));

@@ -1,0 +1,20 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+
+const UPDATE_INTERVAL_MS = 60_000;
+
+/** Returns the time, updated when the screen gains focus and each minute while it has it. */
+export function useCurrentTime(): Date {
+  const [now, setNow] = useState(() => new Date());
+
+  useFocusEffect(
+    useCallback(() => {
+      const updateTime = () => setNow(new Date());
+      updateTime();
+      const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, []),
+  );
+
+  return now;
+}
