@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { useAppDispatch } from "@/store/hooks";
 import { refetchActiveQueries } from "@/store/connection.thunks";
+import { useAppDispatch } from "@/store/hooks";
 
 /** Returns the `refreshing` and `onRefresh` props of a list. A pull refetches all that is shown. */
 export function usePullToRefresh() {

@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import type { Adapters } from "@/adapters/types";
 import { baseApi } from "@/api/base.api";
 import { createHttpClient } from "@/api/httpClient";
+import { createTaskQueue } from "@/utils/taskQueue";
 
 import { addCommentListeners } from "./comments/comments.listeners";
 import { addConnectionListeners } from "./connection.listeners";
@@ -37,7 +38,12 @@ export function createStore(adapters: Adapters) {
       store.dispatch(reachabilityChanged(isReachable));
     },
   });
-  const services: Services = { adapters, httpClient, refreshAccessToken };
+  const services: Services = {
+    adapters,
+    httpClient,
+    enqueueRequest: createTaskQueue(),
+    refreshAccessToken,
+  };
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   addSessionListeners(listeners.startListening);

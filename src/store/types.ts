@@ -7,6 +7,7 @@ import type {
 import type { AxiosInstance } from "axios";
 
 import type { Adapters } from "@/adapters/types";
+import type { createTaskQueue } from "@/utils/taskQueue";
 
 import type { RootState } from "./rootReducer";
 
@@ -16,6 +17,8 @@ export type { RootState };
 export type Services = {
   adapters: Adapters;
   httpClient: AxiosInstance;
+  /** Runs the requests about one record id in turn, so an older reply never overwrites a newer. */
+  enqueueRequest: ReturnType<typeof createTaskQueue>;
   refreshAccessToken: (rejectedToken: string | undefined) => Promise<boolean>;
 };
 

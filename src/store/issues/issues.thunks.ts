@@ -2,7 +2,6 @@ import { toApiError, type ApiError } from "@/api/errors";
 import type { Issue, IssuePatch, IssueSummary } from "@/api/generated";
 import { issuesApi } from "@/api/issues.api";
 import { canResolveIssue } from "@/utils/catalog";
-import { createTaskQueue } from "@/utils/taskQueue";
 
 import { selectCatalog } from "../catalog.selectors";
 import type { AppThunk } from "../types";
@@ -16,9 +15,6 @@ import { findCachedIssue } from "./issues.selectors";
 import { editStarted, issueConfirmed, oldestEditSettled } from "./pendingEdits.slice";
 
 const { endpoints, util } = issuesApi;
-
-/** Requests about one issue run one at a time, so that an older reply never overwrites a newer. */
-export const enqueueIssueRequest = createTaskQueue();
 
 /** Shows the server's newest version of an issue in every list, count and detail. */
 export const receiveIssue =
@@ -50,8 +46,8 @@ export const receiveIssue =
 /** Refetches one issue, without adding it to the issues that are kept for offline reading. */
 export const refreshIssue =
   (issueId: string): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { httpClient }) =>
-    enqueueIssueRequest(issueId, async () => {
+  (dispatch, _getState, { enqueueRequest, httpClient }) =>
+    enqueueRequest(issueId, async () => {
       try {
         const { data: issue } = await httpClient.get<Issue>(`/issues/${issueId}`);
         dispatch(receiveIssue(issue));
@@ -66,13 +62,13 @@ export const refreshIssue =
 /** Shows patch everywhere at once and sends it. Resolves to the error if it was rolled back. */
 export const editIssue =
   (issue: IssueSummary, patch: IssuePatch): AppThunk<Promise<ApiError | null>> =>
-  (dispatch, getState) => {
+  (dispatch, getState, { enqueueRequest }) => {
     const updatedAt = new Date().toISOString();
     dispatch(
       editStarted({ issue: findCachedIssue(getState(), issue.id) ?? issue, patch, updatedAt }),
     );
 
-    return enqueueIssueRequest(issue.id, async () => {
+    return enqueueRequest(issue.id, async () => {
       try {
         const request = endpoints.updateIssue.initiate(
           { id: issue.id, issuePatch: patch },

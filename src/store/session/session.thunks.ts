@@ -3,8 +3,8 @@ import { Image } from "expo-image";
 import { toApiError } from "@/api/errors";
 import type { Session } from "@/api/generated";
 
-import { eraseAccountSlices, loadAccountSlices, loadSettings } from "../offline/sliceStorage";
 import { eraseQueryCaches } from "../offline/queryStorage";
+import { eraseAccountSlices, loadAccountSlices, loadSettings } from "../offline/sliceStorage";
 import { slicesLoaded } from "../rootReducer";
 import { settingsChanged } from "../settings.slice";
 import type { AppThunk } from "../types";
