@@ -1,6 +1,7 @@
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
+import type { Action } from "./types";
 
 type ConfirmSheetProps = {
   title: string;
@@ -8,6 +9,8 @@ type ConfirmSheetProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third choice, shown first. */
+  alternative?: Action;
   /** Called after onClose. */
   onConfirm: () => void;
   onClose: () => void;
@@ -19,6 +22,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = "Cancel",
   isDestructive,
+  alternative,
   onConfirm,
   onClose,
 }: ConfirmSheetProps) {
@@ -33,6 +37,7 @@ export function ConfirmSheet({
       onClose={onClose}
       footer={
         <>
+          {alternative && <Button {...alternative} />}
           <Button
             label={confirmLabel}
             variant={isDestructive ? "danger" : "primary"}

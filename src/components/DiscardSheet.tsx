@@ -6,6 +6,8 @@ export type DiscardSheetProps = {
   confirmLabel?: string;
   cancelLabel?: string;
   onDiscard: () => void;
+  /** Offers to leave and keep the text as a draft. */
+  onKeepDraft?: () => void;
   onClose: () => void;
 };
 
@@ -16,6 +18,7 @@ export function DiscardSheet({
   confirmLabel = "Discard",
   cancelLabel = "Keep editing",
   onDiscard,
+  onKeepDraft,
   onClose,
 }: DiscardSheetProps) {
   return (
@@ -25,6 +28,7 @@ export function DiscardSheet({
       confirmLabel={confirmLabel}
       cancelLabel={cancelLabel}
       isDestructive
+      alternative={onKeepDraft && { label: "Keep draft", onPress: onKeepDraft }}
       onConfirm={onDiscard}
       onClose={onClose}
     />

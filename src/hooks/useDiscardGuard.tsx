@@ -5,6 +5,8 @@ import { DiscardSheet, type DiscardSheetProps } from "@/components/DiscardSheet"
 
 type DiscardGuardOptions = Omit<DiscardSheetProps, "onDiscard" | "onClose"> & {
   hasChanges: boolean;
+  /** For a form that stores its draft: also offers to leave without discarding it. */
+  canKeepDraft?: boolean;
   /** Called when the user confirms, before the screen closes. */
   onDiscard?: () => void;
 };
@@ -13,7 +15,12 @@ type DiscardGuardOptions = Omit<DiscardSheetProps, "onDiscard" | "onClose"> & {
  * Asks before Cancel, the back gesture or Android's back button closes a form with changes. Render
  * `discardSheet` in the screen, and call `allowRemoval` before navigating away after a save.
  */
-export function useDiscardGuard({ hasChanges, onDiscard, ...sheetProps }: DiscardGuardOptions) {
+export function useDiscardGuard({
+  hasChanges,
+  canKeepDraft,
+  onDiscard,
+  ...sheetProps
+}: DiscardGuardOptions) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isRemovalAllowedRef = useRef(false);
@@ -34,6 +41,7 @@ export function useDiscardGuard({ hasChanges, onDiscard, ...sheetProps }: Discar
         onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
+      onKeepDraft={canKeepDraft ? () => navigation.dispatch(blockedAction) : undefined}
       onClose={() => setBlockedAction(null)}
     />
   );
