@@ -7,6 +7,7 @@ import { pickPreviewFiles } from "./pickPreviewFiles";
 import { PreviewDatePicker } from "./PreviewDatePicker";
 import { PreviewImageViewer } from "./PreviewImageViewer";
 import { PreviewPager } from "./PreviewPager";
+import { PreviewRichTextEditor } from "./PreviewRichTextEditor";
 
 export const pushService = new FakePushService();
 
@@ -32,4 +33,5 @@ export const previewAdapters: Adapters = {
   DatePicker: PreviewDatePicker,
   pickFiles: pickPreviewFiles,
   ImageViewer: PreviewImageViewer,
+  RichTextEditor: PreviewRichTextEditor,
 };

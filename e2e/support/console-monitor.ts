@@ -8,6 +8,8 @@ const IGNORED_MESSAGES = [
   /^Animated: `useNativeDriver` is not supported/,
   /^props\.pointerEvents is deprecated/,
   /^"(shadow|textShadow)\*" style props are deprecated/,
+  // tentap's two list bridges both register the list item extension.
+  /^\[tiptap warn\]: Duplicate extension names found: \['listItem'\]/,
 ];
 
 /** Collects the uncaught errors, console errors and console warnings of pages. */

@@ -1,3 +1,4 @@
+import type { EditorBridge } from "@10play/tentap-editor";
 import type { ComponentType, ReactElement } from "react";
 
 import type { Notification } from "@/api/generated";
@@ -78,6 +79,12 @@ export type ImageViewerProps = {
   header: ReactElement;
 };
 
+export type RichTextEditorProps = {
+  editor: EditorBridge;
+  /** Called when the system ends the process that runs the editor, which leaves it blank. */
+  onTerminate: () => void;
+};
+
 /** What the entry point hands to the app: everything that differs between a phone and a test. */
 export type Adapters = {
   /** The server's base URL. A sub-path and a trailing slash are allowed. */
@@ -94,4 +101,6 @@ export type Adapters = {
   pickFiles: (source: MediaSource) => Promise<PickResult>;
   /** Full screen, with zoom and paging. It is open while it is mounted. */
   ImageViewer: ComponentType<ImageViewerProps>;
+  /** Hosts the web page of a tentap editor, and carries its messages. */
+  RichTextEditor: ComponentType<RichTextEditorProps>;
 };

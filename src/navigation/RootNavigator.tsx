@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useGetCurrentUserQuery } from "@/api/auth.api";
 import { useListProjectsQuery } from "@/api/projects.api";
+import { DescriptionEditorScreen } from "@/modules/description/DescriptionEditorScreen";
 import { IssueByKeyScreen } from "@/modules/issue-detail/IssueByKeyScreen";
 import { IssueDetailScreen } from "@/modules/issue-detail/IssueDetailScreen";
 import { NewIssueScreen } from "@/modules/new-issue/NewIssueScreen";
@@ -34,6 +35,11 @@ export function RootNavigator() {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="EnableTwoFactor" component={EnableTwoFactorScreen} />
       <Stack.Screen name="DisableTwoFactor" component={DisableTwoFactorScreen} />
+      <Stack.Screen
+        name="DescriptionEditor"
+        component={DescriptionEditorScreen}
+        options={{ animation: "slide_from_bottom" }}
+      />
     </Stack.Navigator>
   );
 }

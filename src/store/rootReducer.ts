@@ -6,6 +6,7 @@ import { commentDraftsSlice } from "./comments/commentDrafts.slice";
 import { commentOutboxSlice } from "./comments/commentOutbox.slice";
 import { pendingCommentChangesSlice } from "./comments/pendingCommentChanges.slice";
 import { connectionSlice } from "./connection.slice";
+import { descriptionDraftsSlice } from "./descriptionDrafts.slice";
 import { issueDraftsSlice } from "./issues/issueDrafts.slice";
 import { pendingEditsSlice } from "./issues/pendingEdits.slice";
 import { lastSyncSlice } from "./lastSync.slice";
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   commentDraftsSlice,
   commentOutboxSlice,
   connectionSlice,
+  descriptionDraftsSlice,
   issueDraftsSlice,
   lastSyncSlice,
   myIssuesSlice,

@@ -8,6 +8,7 @@ import { playHaptic } from "./haptics";
 import { IosDatePicker } from "./IosDatePicker";
 import { NativeImageViewer } from "./NativeImageViewer";
 import { NativePager } from "./NativePager";
+import { NativeRichTextEditor } from "./NativeRichTextEditor";
 import { pickFiles } from "./pickFiles";
 import { system } from "./system";
 import { tokenStorage } from "./tokenStorage";
@@ -23,5 +24,6 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     DatePicker: Platform.OS === "android" ? AndroidDatePicker : IosDatePicker,
     pickFiles,
     ImageViewer: NativeImageViewer,
+    RichTextEditor: NativeRichTextEditor,
   };
 }

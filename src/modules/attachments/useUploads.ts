@@ -3,9 +3,10 @@ import { useEffect, useRef, useState } from "react";
 
 import type { PickedFile } from "@/adapters/types";
 import { attachmentsApi } from "@/api/attachments.api";
-import { toApiError, type ApiError } from "@/api/errors";
+import { describeError, toApiError, type ApiError } from "@/api/errors";
 import type { Attachment } from "@/api/generated";
 import { useAppDispatch } from "@/store/hooks";
+import { showToast } from "@/utils/toast";
 
 import { validateFile } from "./files";
 
@@ -36,9 +37,14 @@ export function useUploads({ issueId, initialAttachments = [], onUploaded }: Upl
   const [uploads, setUploads] = useState(() => initialAttachments.map(toFinishedUpload));
   const requestsRef = useRef(new Map<string, { abort: () => void }>());
   const onUploadedRef = useRef(onUploaded);
+  const isMountedRef = useRef(false);
 
   useEffect(() => {
     onUploadedRef.current = onUploaded;
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
   });
 
   function replaceUpload(upload: Upload) {
@@ -63,9 +69,17 @@ export function useUploads({ issueId, initialAttachments = [], onUploaded }: Upl
     const { data: attachment, error } = await request;
     const isCancelled = !requests.delete(id);
     if (isCancelled) return;
-    if (!attachment) return replaceUpload({ id, status: "failed", file, error: toApiError(error) });
-    replaceUpload(toFinishedUpload(attachment));
-    onUploadedRef.current?.(attachment);
+    if (attachment) {
+      replaceUpload(toFinishedUpload(attachment));
+      onUploadedRef.current?.(attachment);
+    } else if (isMountedRef.current) {
+      replaceUpload({ id, status: "failed", file, error: toApiError(error) });
+    } else {
+      showToast({
+        message: `Couldn’t upload ${file.name}. ${describeError(error)}`,
+        tone: "error",
+      });
+    }
   }
 
   function addFiles(files: PickedFile[]) {

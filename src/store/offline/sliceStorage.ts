@@ -9,7 +9,13 @@ type SliceName = keyof RootState;
 const SETTINGS_KEY = "settings";
 
 /** Slices stored per account that a sign-out erases. An expired session keeps them. */
-const PRIVATE_SLICES: SliceName[] = ["commentDrafts", "commentOutbox", "issueDrafts", "lastSync"];
+const PRIVATE_SLICES: SliceName[] = [
+  "commentDrafts",
+  "commentOutbox",
+  "descriptionDrafts",
+  "issueDrafts",
+  "lastSync",
+];
 
 /** All slices stored per account. Saved views outlast a sign-out. */
 const ACCOUNT_SLICES: SliceName[] = [...PRIVATE_SLICES, "myIssues"];
