@@ -8,17 +8,17 @@ import {
 
 import { TextField } from "./TextField";
 
-type FormTextFieldProps<Values extends FieldValues> = ComponentProps<typeof TextField> & {
-  control: Control<Values>;
+type FormTextFieldProps<Values extends FieldValues, Output> = ComponentProps<typeof TextField> & {
+  control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 };
 
 /** A TextField bound to one field of a react-hook-form form. */
-export function FormTextField<Values extends FieldValues>({
+export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormTextFieldProps<Values>) {
+}: FormTextFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
