@@ -29,7 +29,7 @@ export const baseApi = createApi({
     retryCondition: (error, _arguments, { attempt, baseQueryApi }) =>
       baseQueryApi.type === "query" && attempt === 1 && isTransientError(toApiError(error)),
   }),
-  tagTypes: ["CommentList", "Project", "Issue", "IssueList", "IssueCounts"],
+  tagTypes: ["CommentList", "Project", "Issue", "IssueList", "IssueCounts", "TimeEntryList"],
   // The default waits for every running request, so one upload would hold back all refetches.
   invalidationBehavior: "immediately",
   keepUnusedDataFor: UNUSED_DATA_LIFETIME_SECONDS,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import Bell from "lucide-react-native/icons/bell";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import Clock from "lucide-react-native/icons/clock";
 import Settings from "lucide-react-native/icons/settings";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 
@@ -10,6 +11,7 @@ import { MyIssuesScreen } from "@/modules/my-issues/MyIssuesScreen";
 import { NotificationsScreen } from "@/modules/notifications/NotificationsScreen";
 import { useUnreadCount } from "@/modules/notifications/useUnreadCount";
 import { SettingsScreen } from "@/modules/settings/SettingsScreen";
+import { TimesheetScreen } from "@/modules/timesheet/TimesheetScreen";
 
 import type { TabParamList } from "./types";
 
@@ -34,6 +36,14 @@ export function TabNavigator() {
         options={{
           title: "Board",
           tabBarIcon: ({ color, size }) => <SquareKanban color={color} size={size} />,
+        }}
+      />
+      <Tab.Screen
+        name="Timesheet"
+        component={TimesheetScreen}
+        options={{
+          title: "Timesheet",
+          tabBarIcon: ({ color, size }) => <Clock color={color} size={size} />,
         }}
       />
       <Tab.Screen

@@ -14,6 +14,7 @@ import { myIssuesSlice } from "./myIssues.slice";
 import { pendingReadsSlice } from "./notifications/pendingReads.slice";
 import { sessionSlice } from "./session/session.slice";
 import { settingsSlice } from "./settings.slice";
+import { pendingTimeEntriesSlice } from "./time-entries/pendingTimeEntries.slice";
 
 const combinedReducer = combineSlices(
   baseApi,
@@ -27,6 +28,7 @@ const combinedReducer = combineSlices(
   pendingCommentChangesSlice,
   pendingEditsSlice,
   pendingReadsSlice,
+  pendingTimeEntriesSlice,
   sessionSlice,
   settingsSlice,
 );

@@ -16,3 +16,29 @@ export function getPaletteColor(id: string): string {
   for (const character of id) hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
   return PALETTE[hash % PALETTE.length] ?? PALETTE[0];
 }
+
+/** Successive hues this far apart never repeat, and neighbours differ the most. */
+const GOLDEN_ANGLE_DEGREES = 137.5;
+
+/**
+ * Gives each id a colour of its own, for a chart: its palette colour unless another id has taken
+ * it, then an unused one, and a lighter generated one once the palette is exhausted.
+ */
+export function assignDistinctColors(ids: string[]): Map<string, string> {
+  const sortedIds = [...ids].sort();
+  const unusedColors = new Set<string>(PALETTE);
+  const colorsById = new Map<string, string>();
+
+  for (const id of sortedIds) {
+    const color = getPaletteColor(id);
+    if (unusedColors.delete(color)) colorsById.set(id, color);
+  }
+  const spareColors = [...unusedColors];
+  sortedIds
+    .filter((id) => !colorsById.has(id))
+    .forEach((id, index) => {
+      const hue = (index * GOLDEN_ANGLE_DEGREES) % 360;
+      colorsById.set(id, spareColors[index] ?? `hsl(${hue}, 60%, 64%)`);
+    });
+  return colorsById;
+}

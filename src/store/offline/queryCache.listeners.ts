@@ -23,6 +23,7 @@ const STORED_ENDPOINTS = [
   "listIssueComments",
   "listIssuePages",
   "listNotificationPages",
+  "listTimeEntries",
 ];
 
 /** Serialising a long list takes several frames, so a burst of changes is written once. */

@@ -1,0 +1,99 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/IconButton";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useToday } from "@/hooks/useToday";
+import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
+import { addCalendarDays, getWeekStart } from "@/utils/dates";
+
+import { describeDuration, formatDuration } from "./duration";
+import { useStyles } from "./TimesheetHeader.styles";
+import { DAYS_PER_WEEK, formatWeekRange } from "./week";
+
+type TimesheetHeaderProps = {
+  selectedDate: string;
+  /** Undefined until the week is loaded. */
+  totalMinutes: number | undefined;
+  onSelectDate: (date: string) => void;
+};
+
+const COMPACT_TEXT = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE, numberOfLines: 1 };
+
+export function TimesheetHeader({
+  selectedDate,
+  totalMinutes,
+  onSelectDate,
+}: TimesheetHeaderProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const playHaptic = useHaptics();
+  const isInThisWeek = (date: string) => getWeekStart(date) === getWeekStart(today);
+  const isThisWeek = isInThisWeek(selectedDate);
+  const weekRange = formatWeekRange(selectedDate, today);
+
+  function showWeekOf(date: string) {
+    playHaptic("selection");
+    onSelectDate(isInThisWeek(date) ? today : date);
+  }
+
+  const total = totalMinutes !== undefined && (
+    <View accessible aria-label={`Total ${describeDuration(totalMinutes)}`} style={styles.total}>
+      <Text {...COMPACT_TEXT} variant="metadata" color="onHeaderMuted">
+        Total
+      </Text>
+      <Text {...COMPACT_TEXT} variant="sheetTitle" color="onHeader" isTabular>
+        {formatDuration(totalMinutes)}
+      </Text>
+    </View>
+  );
+
+  return (
+    <ScreenHeader title="Timesheet" trailing={total}>
+      <View style={styles.selector}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous week"
+          variant="header"
+          onPress={() => showWeekOf(addCalendarDays(selectedDate, -DAYS_PER_WEEK))}
+        />
+        <View style={styles.week}>
+          <Text
+            {...COMPACT_TEXT}
+            variant="bodyStrong"
+            color="onHeader"
+            aria-live="polite"
+            adjustsFontSizeToFit
+            style={styles.weekName}
+          >
+            {isThisWeek ? "This week" : weekRange}
+            {isThisWeek && <Text {...COMPACT_TEXT} color="onHeaderMuted">{` · ${weekRange}`}</Text>}
+          </Text>
+          {!isThisWeek && (
+            <Touchable
+              aria-label="Back to this week"
+              onPress={() => showWeekOf(today)}
+              style={styles.todayTarget}
+            >
+              <View style={styles.todayPill}>
+                <Text {...COMPACT_TEXT} variant="pill" color="onHeaderActive">
+                  Today
+                </Text>
+              </View>
+            </Touchable>
+          )}
+        </View>
+        <IconButton
+          icon={ChevronRight}
+          label="Next week"
+          variant="header"
+          onPress={() => showWeekOf(addCalendarDays(selectedDate, DAYS_PER_WEEK))}
+        />
+      </View>
+    </ScreenHeader>
+  );
+}
