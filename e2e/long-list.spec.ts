@@ -66,3 +66,12 @@ test("the scroll position holds when a teammate takes an issue from above it", a
   await expect(page.getByText(`${ISSUE_COUNT - 1} open`)).toBeVisible();
   await expect.poll(async () => (await row.boundingBox()).y).toBeCloseTo(topBefore, -1);
 });
+
+test("tapping the active tab scrolls to the top", async ({ page }) => {
+  await scrollListBy(page, 5000);
+  await expect(getIssueRow(page, `OPS-${FIRST_NUMBER}`)).not.toBeInViewport();
+
+  await page.getByRole("tab", { name: "My Issues" }).tap();
+
+  await expect(getIssueRow(page, `OPS-${FIRST_NUMBER}`)).toBeInViewport();
+});

@@ -32,15 +32,16 @@ export async function startProxy({ port, apiUrl, previewUrl }: ProxyOptions) {
     return apiUrl;
   }
 
+  // Without a listener, a page that closes mid-request would end the process.
+  proxy.on("error", (_error, request) => request.socket.destroy());
+
   const server = createServer((request, response) => {
     const target = routeRequest(request);
-    if (target) proxy.web(request, response, { target }, () => request.socket.destroy());
+    if (target) proxy.web(request, response, { target });
   });
   server.on("upgrade", (request, socket, head) => {
-    // Node removes its own error listener on an upgrade, and a closing page resets the socket.
-    socket.on("error", () => socket.destroy());
     const target = routeRequest(request);
-    if (target) proxy.ws(request, socket, head, { target }, () => socket.destroy());
+    if (target) proxy.ws(request, socket, head, { target });
   });
   server.on("connection", (socket) => {
     openSockets.add(socket);
