@@ -5,7 +5,7 @@ import { useState, type ReactNode, type RefObject } from "react";
 import { useWindowDimensions, View, type TextInput as NativeTextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { Comment, IssueSummary } from "@/api/generated";
+import type { Comment, IssueSummary, UserSummary } from "@/api/generated";
 import { FieldError } from "@/components/FieldError";
 import { IconButton } from "@/components/IconButton";
 import { TextInput } from "@/components/TextInput";
@@ -53,12 +53,17 @@ export function CommentComposer({
   );
   const onlinePlaceholder = repliedComment ? "Write a reply…" : "Add a comment…";
 
+  function mentionMember(member: UserSummary) {
+    selectMember(member);
+    inputRef.current?.focus();
+  }
+
   return (
     <>
       <View style={styles.list}>
         {children}
         {matchingMembers.length > 0 && (
-          <MentionPicker members={matchingMembers} onSelect={selectMember} />
+          <MentionPicker members={matchingMembers} onSelect={mentionMember} />
         )}
       </View>
       <View style={[styles.composer, { paddingBottom: insets.bottom }]}>

@@ -82,7 +82,7 @@ export function ThreadStatus({ isLoaded, isEmpty, isFetching, error, refetch }: 
       <View style={styles.emptyText}>
         <Text variant="bodyMedium">No comments yet</Text>
         <Text variant="metadata" color="textSecondary">
-          Start the conversation. Type @ to bring in a teammate.
+          Type @ to bring in a teammate.
         </Text>
       </View>
     </View>

@@ -1,5 +1,6 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import type { TextInputProps } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 
 import type { UserSummary } from "@/api/generated";
 import type { CommentBody } from "@/store/comments/commentDrafts.slice";
@@ -13,11 +14,17 @@ export function useMentionInput(
   members: UserSummary[],
   onBodyChange: (body: CommentBody) => void,
 ) {
-  const [isFocused, setIsFocused] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const [selectionEnd, setSelectionEnd] = useState(body.text.length);
   // Set only to move the caret past a picked name. A selection that stays controlled fights the IME.
   const [forcedSelection, setForcedSelection] = useState<TextRange>();
-  const query = isFocused ? findMentionQuery(body, selectionEnd) : null;
+  const query = isTyping ? findMentionQuery(body, selectionEnd) : null;
+
+  // Android hides the keyboard without blurring the input.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener("keyboardWillHide", () => setIsTyping(false));
+    return () => subscription.remove();
+  }, []);
 
   function selectMember(member: UserSummary) {
     if (!query) return;
@@ -30,13 +37,12 @@ export function useMentionInput(
   const inputProps = {
     value: body.text,
     selection: forcedSelection,
-    onFocus: () => setIsFocused(true),
-    onBlur: () => setIsFocused(false),
     onChangeText: (text) => {
       const { body: nextBody, caretIndex } = applyTextChange(body, text, selectionEnd);
       onBodyChange(nextBody);
       setSelectionEnd(caretIndex);
       setForcedSelection(undefined);
+      setIsTyping(true);
     },
     onSelectionChange: ({ nativeEvent }) => {
       setSelectionEnd(nativeEvent.selection.end);

@@ -44,11 +44,11 @@ export const receiveComment =
   (dispatch, getState) => {
     const { id, issueId, authorId } = comment;
     const state = getState();
-    const cachedComments = selectCommentsQuery(state, issueId).data;
+    const { data: cachedComments, isError } = selectCommentsQuery(state, issueId);
     dispatch(writeComment(issueId, id, comment));
     dispatch(commentReceived(comment));
 
-    if (!cachedComments) dispatch(util.invalidateTags([{ type: "CommentList", id: issueId }]));
+    if (isError) dispatch(util.invalidateTags([{ type: "CommentList", id: issueId }]));
     if (!selectCatalog(state).usersById.has(authorId)) dispatch(util.invalidateTags(["Project"]));
     // Commenting makes the author a watcher, and no event announces that.
     const isNew = !cachedComments?.some((cachedComment) => cachedComment.id === id);

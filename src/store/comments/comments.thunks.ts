@@ -1,7 +1,6 @@
 import { commentsApi } from "@/api/comments.api";
 import { toApiError, type ApiError } from "@/api/errors";
 import type { Comment } from "@/api/generated";
-import { createTaskQueue } from "@/utils/taskQueue";
 
 import type { AppThunk } from "../types";
 import { receiveComment, writeComment } from "./commentCache";
@@ -21,16 +20,10 @@ import {
 const { endpoints, util } = commentsApi;
 const UNTRACKED = { track: false };
 
-/** Requests about one comment run one at a time, so that an older reply never overwrites a newer. */
-const enqueueCommentRequest = createTaskQueue();
-
-/** An issue's comments are sent one at a time, so that they are stored in the order written. */
-const enqueueSend = createTaskQueue();
-
 export const refreshComment =
   (issueId: string, commentId: string): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { httpClient }) =>
-    enqueueCommentRequest(commentId, async () => {
+  (dispatch, _getState, { httpClient, enqueueRequest }) =>
+    enqueueRequest(commentId, async () => {
       try {
         const { data: comment } = await httpClient.get<Comment>(`/comments/${commentId}`);
         dispatch(receiveComment(comment));
@@ -44,7 +37,7 @@ export const refreshComment =
 /** Shows a new or edited comment at once and sends it. Resolves to the error if that failed. */
 export const sendComment =
   (entry: Omit<OutboxEntry, "error">): AppThunk<Promise<ApiError | null>> =>
-  (dispatch) => {
+  (dispatch, _getState, { enqueueRequest }) => {
     const { id, issueId, parentCommentId, bodyHtml, attachments } = entry.comment;
     const content = { bodyHtml, attachmentIds: attachments.map((attachment) => attachment.id) };
     dispatch(sendStarted(entry));
@@ -73,7 +66,8 @@ export const sendComment =
       }
     }
 
-    return enqueueSend(issueId, () => enqueueCommentRequest(id, sendRequests));
+    // The outer queue makes the server store an issue's comments in the order they were written.
+    return enqueueRequest(`${issueId}/comments`, () => enqueueRequest(id, sendRequests));
   };
 
 /** Resolves to the comment as the server has stored it. */
@@ -92,10 +86,10 @@ const requestChange =
 /** Shows a reaction or a deletion at once and sends it. Resolves to the error if rolled back. */
 export const changeComment =
   (comment: Comment, change: CommentChange): AppThunk<Promise<ApiError | null>> =>
-  (dispatch) => {
+  (dispatch, _getState, { enqueueRequest }) => {
     dispatch(changeStarted({ commentId: comment.id, change }));
 
-    return enqueueCommentRequest(comment.id, async () => {
+    return enqueueRequest(comment.id, async () => {
       try {
         dispatch(receiveComment(await dispatch(requestChange(comment, change))));
         return null;
