@@ -1,0 +1,111 @@
+import type { Page } from "@playwright/test";
+
+import { DEMO_LOGINS } from "../dev/sample-data/logins";
+import { getSampleId } from "../dev/sample-data/sample-id";
+import { expect, test } from "./support/fixtures";
+import {
+  getTitleButton,
+  getTitleInput,
+  selectFieldOption,
+  waitUntilStored,
+} from "./support/issue-screens";
+import { signIn } from "./support/session";
+
+const ISSUE_ID = getSampleId("issue", "OPS-42");
+const TITLE = "Invoice webhook retries charge customers twice";
+
+async function submitSignInForm(page: Page) {
+  await page.getByLabel("Email or username").fill(DEMO_LOGINS.maya.username);
+  await page.getByLabel("Password", { exact: true }).fill(DEMO_LOGINS.maya.password);
+  await page.getByRole("button", { name: "Sign in" }).click();
+}
+
+test("acceptance check 12: a cached issue is readable offline and cannot be edited", async ({
+  page,
+  network,
+}) => {
+  await signIn(page, DEMO_LOGINS.maya);
+  await waitUntilStored(page, "getIssue", ISSUE_ID);
+  await waitUntilStored(page, "listIssueComments", ISSUE_ID);
+  network.disconnect();
+  await page.reload();
+
+  await page.getByRole("button", { name: /^OPS-42,/ }).click();
+
+  await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
+  await expect(page.getByText("without an idempotency key")).toBeVisible();
+  await expect(page.getByText("The spike lines up with the outage")).toBeAttached();
+  for (const name of [/^Title:/, /^Status:/, /^Labels:/, "Edit description", "Add link", "Send"]) {
+    await expect(page.getByRole("button", { name, exact: true })).toBeDisabled();
+  }
+  await expect(page.getByRole("switch", { name: "Follow" })).toBeDisabled();
+});
+
+test("a link opens its issue after sign-in, and Back leads to My Issues", async ({ page }) => {
+  await page.goto("/issues/OPS-42");
+
+  await submitSignInForm(page);
+
+  await expect(getTitleButton(page, TITLE)).toBeVisible();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
+});
+
+test("an expired session returns to Sign-in and then to the same issue and draft", async ({
+  page,
+  backend,
+}) => {
+  await signIn(page, DEMO_LOGINS.maya);
+  await page.getByRole("button", { name: /^OPS-42,/ }).click();
+  await getTitleButton(page, TITLE).click();
+  await getTitleInput(page).fill("Typed before the session ended");
+  await backend.runQuery("delete from sessions");
+  await page.getByRole("button", { name: "Save", exact: true }).dispatchEvent("click");
+  await expect(page.getByText("Your session has ended", { exact: true })).toBeVisible();
+
+  await submitSignInForm(page);
+
+  await getTitleButton(page, TITLE).click();
+  await expect(getTitleInput(page)).toHaveValue("Typed before the session ended");
+});
+
+test("one user's priority and another's due date both stay", async ({ page, createApi }) => {
+  const teammateApi = await createApi(DEMO_LOGINS.dev);
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  // The teammate's write lands between the tap and the arrival of its request.
+  await page.route(`**/issues/${ISSUE_ID}`, async (route) => {
+    if (route.request().method() === "PATCH") {
+      await teammateApi.patch(`/issues/${ISSUE_ID}`, { dueDate: "2099-03-01" });
+    }
+    await route.continue();
+  });
+
+  await selectFieldOption(page, "Priority", "Low");
+
+  await expect(page.getByRole("button", { name: "Due date: Mar 1, 2099" })).toBeVisible();
+  expect(await teammateApi.getIssue("OPS-42")).toMatchObject({
+    priority: "low",
+    dueDate: "2099-03-01",
+  });
+});
+
+test("a link added by search reads in reverse from the other issue", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await page.getByRole("button", { name: "Add link" }).click();
+  await page.getByRole("button", { name: "Duplicates" }).click();
+  await page.getByRole("searchbox").fill("signing keys");
+  await page.getByRole("button", { name: /, WEB-118$/ }).click();
+
+  await page.getByRole("button", { name: /^Duplicates, WEB-118/ }).click();
+
+  await expect(page.getByRole("button", { name: /^Is duplicated by, OPS-42/ })).toBeVisible();
+});
+
+test("assigning an issue to me turns Follow on", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.sam, "/issues/WEB-111");
+  await expect(page.getByRole("switch", { name: "Follow" })).not.toBeChecked();
+
+  await selectFieldOption(page, "Assignee", "Me");
+
+  await expect(page.getByRole("switch", { name: "Follow" })).toBeChecked();
+});
