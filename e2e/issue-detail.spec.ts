@@ -71,7 +71,7 @@ test("an expired session returns to Sign-in and then to the same issue and draft
 
 test("one user's priority and another's due date both stay", async ({ page, createApi }) => {
   const teammateApi = await createApi(DEMO_LOGINS.dev);
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await signIn(page, DEMO_LOGINS.maya, "OPS-42");
   // The teammate's write lands between the tap and the arrival of its request.
   await page.route(`**/issues/${ISSUE_ID}`, async (route) => {
     if (route.request().method() === "PATCH") {
@@ -90,7 +90,7 @@ test("one user's priority and another's due date both stay", async ({ page, crea
 });
 
 test("a link added by search reads in reverse from the other issue", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await signIn(page, DEMO_LOGINS.maya, "OPS-42");
   await page.getByRole("button", { name: "Add link" }).click();
   await page.getByRole("button", { name: "Duplicates" }).click();
   await page.getByRole("searchbox").fill("signing keys");
@@ -102,7 +102,7 @@ test("a link added by search reads in reverse from the other issue", async ({ pa
 });
 
 test("assigning an issue to me turns Follow on", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.sam, "/issues/WEB-111");
+  await signIn(page, DEMO_LOGINS.sam, "WEB-111");
   await expect(page.getByRole("switch", { name: "Follow" })).not.toBeChecked();
 
   await selectFieldOption(page, "Assignee", "Me");

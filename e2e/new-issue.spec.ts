@@ -52,7 +52,7 @@ test("a retry after a lost reply gives one key, one notification and the edited 
 });
 
 test("a new sub-issue appears under its parent", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await signIn(page, DEMO_LOGINS.maya, "OPS-42");
   await page.getByRole("button", { name: "Add sub-issue" }).click();
   await getTitleInput(page).fill("Tell the customers");
   await page.getByRole("button", { name: "Create", exact: true }).click();

@@ -26,8 +26,9 @@ export function openIssueRow(issueKey) {
 
 /** Delivers url as the system does while the app is running. */
 export async function openUrl(url) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
-  act(() => listener({ url }));
+  const { calls, results } = jest.mocked(Linking.addEventListener).mock;
+  const activeCalls = calls.filter((_call, index) => !results[index].value.remove.mock.lastCall);
+  act(() => activeCalls.forEach(([, listener]) => listener({ url })));
   await advanceTime();
 }
 

@@ -5,7 +5,7 @@ import { getSampleId } from "../../dev/sample-data/sample-id";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import { getTitleButton, getTitleInput, waitUntilStored } from "../support/issue-screens";
-import { signIn } from "../support/session";
+import { storeSession } from "../support/session";
 
 const ISSUE_ID = getSampleId("issue", "OPS-42");
 const TITLE = "Invoice webhook retries charge customers twice";
@@ -14,7 +14,8 @@ const LONG_TITLE =
 
 test("issue detail and its sheets", async ({ page }) => {
   const clickButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await storeSession(page, DEMO_LOGINS.maya);
+  await page.goto("/issues/OPS-42");
   await expect(page.getByText("1 of 2")).toBeVisible();
   await captureScreen(page, "issue-detail");
 
@@ -35,7 +36,8 @@ test("issue detail and its sheets", async ({ page }) => {
 });
 
 test("title editor", async ({ page, createApi }) => {
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await storeSession(page, DEMO_LOGINS.maya);
+  await page.goto("/issues/OPS-42");
   await getTitleButton(page, TITLE).click();
   await getTitleInput(page).fill(`${TITLE} after a timeout`);
   await captureScreen(page, "issue-detail-title");
@@ -63,7 +65,8 @@ test("long and non-Latin text on a sub-issue", async ({ page, createApi }) => {
     await api.post(`${issuePath}/links`, { id: randomUUID(), toIssueId, relation });
   }
 
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-46");
+  await storeSession(page, DEMO_LOGINS.maya);
+  await page.goto("/issues/OPS-46");
   await expect(page.getByText("Is duplicated by")).toBeVisible();
   await captureScreen(page, "issue-detail-long-text");
   await page.getByText("Relates to").evaluate((row) => row.scrollIntoView({ block: "center" }));
@@ -71,13 +74,15 @@ test("long and non-Latin text on a sub-issue", async ({ page, createApi }) => {
 });
 
 test("an issue without values", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.maya, "/issues/WEB-111");
+  await storeSession(page, DEMO_LOGINS.maya);
+  await page.goto("/issues/WEB-111");
   await expect(page.getByText("Linked tickets")).toBeVisible();
   await captureScreen(page, "issue-detail-empty");
 });
 
 test("offline", async ({ page, network }) => {
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await storeSession(page, DEMO_LOGINS.maya);
+  await page.goto("/issues/OPS-42");
   await waitUntilStored(page, "getIssue", ISSUE_ID);
   network.disconnect();
   await expect(page.getByText("Offline", { exact: true }).last()).toBeVisible();
@@ -98,7 +103,8 @@ test("loading, failed and gone", async ({ page }) => {
     route.fulfill({ status: 500, json: { code: "internal_error", message: "Test failure" } }),
   );
 
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-45");
+  await storeSession(page, DEMO_LOGINS.maya);
+  await page.goto("/issues/OPS-45");
   await expect(page.getByRole("progressbar", { name: "Loading issue" })).toBeVisible();
   await captureScreen(page, "issue-detail-loading");
 

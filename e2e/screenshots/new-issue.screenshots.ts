@@ -42,7 +42,7 @@ test("new issue that cannot be created", async ({ page, network }) => {
 });
 
 test("new sub-issue", async ({ page }) => {
-  await signIn(page, DEMO_LOGINS.maya, "/issues/OPS-42");
+  await signIn(page, DEMO_LOGINS.maya, "OPS-42");
   await page.getByRole("button", { name: "Add sub-issue" }).click();
   await captureScreen(page, "new-issue-sub-issue");
 });

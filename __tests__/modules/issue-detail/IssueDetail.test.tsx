@@ -43,7 +43,7 @@ describe("loading", () => {
     const { server, data } = await renderApp({ issues: [createIssue(1)] });
     server.on("GET /issues/:id", () => httpError(500, "internal_error"));
     await openIssueRow("OPS-1");
-    await advanceTime();
+    await advanceTime(10_000);
 
     server.on("GET /issues/:id", () => data.issues[0]);
     await pressButton("Try again");
@@ -163,7 +163,7 @@ describe("due date", () => {
 describe("follow", () => {
   test("stays on after the server confirms it", async () => {
     const { server } = await renderIssue();
-    server.on("PUT /issues/:id/watch", () => undefined);
+    server.on("PUT /issues/:id/watch", () => null);
 
     fireEvent.press(getFollowSwitch());
     await advanceTime();

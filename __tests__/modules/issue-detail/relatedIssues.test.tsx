@@ -22,7 +22,7 @@ async function renderIssue(fields = {}, secondIssueFields = {}) {
   const issues = [createIssue(1, fields), createIssue(2, secondIssueFields), createIssue(3)];
   const device = await renderApp({ issues });
   device.server.on("POST /issues/:id/links", ({ body }) => body);
-  device.server.on("DELETE /issues/:id/links/:linkId", () => undefined);
+  device.server.on("DELETE /issues/:id/links/:linkId", () => null);
   await openIssueRow("OPS-1");
   return device;
 }
@@ -145,7 +145,7 @@ describe("linked tickets", () => {
     });
     const firstReply = createDeferredReply();
     server.on("DELETE /issues/:id/links/link-2", () => firstReply.promise);
-    server.on("DELETE /issues/:id/links/link-3", () => void data.issues[0].links.pop());
+    server.on("DELETE /issues/:id/links/link-3", () => data.issues[0].links.pop());
     await pressButton("Remove link to OPS-2");
     await pressButton("Remove link to OPS-3");
 

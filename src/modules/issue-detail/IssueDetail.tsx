@@ -3,7 +3,9 @@ import { View } from "react-native";
 import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { Screen } from "@/components/Screen";
 import { useIssue } from "@/hooks/useIssue";
+import { AttachmentSection } from "@/modules/attachments/AttachmentSection";
 import { CommentThread } from "@/modules/comments/CommentThread";
+import { DescriptionSection } from "@/modules/description/DescriptionSection";
 
 import { DetailPlaceholder } from "./DetailPlaceholder";
 import { IssueDetailHeader } from "./IssueDetailHeader";
@@ -33,6 +35,8 @@ export function IssueDetail({ issueId, focusedCommentId }: IssueDetailProps) {
       <IssueOverview issue={summary} />
       {issue ? (
         <>
+          <DescriptionSection issue={issue} />
+          <AttachmentSection issue={issue} />
           <SubIssueSection issue={issue} />
           <LinkSection issue={issue} />
         </>
