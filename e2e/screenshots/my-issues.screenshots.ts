@@ -26,7 +26,7 @@ test("list and search", async ({ page }) => {
   await captureScreen(page, "my-issues-no-match-search");
 
   await getSearchField(page).fill("UTF-8");
-  await expect(page.getByText("No issue has the key UTF-8")).toBeVisible();
+  await expect(page.getByText("No issue has the key")).toBeVisible();
   await captureScreen(page, "my-issues-no-match-key");
 });
 

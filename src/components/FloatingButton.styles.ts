@@ -14,5 +14,5 @@ export const useStyles = createThemedStyles((colors) => ({
   },
   extended: { paddingLeft: 16, paddingRight: 20 },
   enabled: { boxShadow: `0 6px 16px ${colors.shadow}` },
-  disabled: { opacity: 0.4 },
+  disabled: { backgroundColor: colors.border },
 }));

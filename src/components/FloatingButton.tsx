@@ -29,6 +29,7 @@ export function FloatingButton({
 }: FloatingButtonProps) {
   const styles = useStyles();
   const colors = useColors();
+  const labelColor = isDisabled ? "textSecondary" : "onPrimaryFill";
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: withTiming(-toastClearance.get(), { duration: ANIMATION_DURATION_MS }) },
@@ -47,11 +48,11 @@ export function FloatingButton({
           isDisabled ? styles.disabled : styles.enabled,
         ]}
       >
-        <Plus size={hasVisibleLabel ? 22 : 26} color={colors.onPrimaryFill} />
+        <Plus size={hasVisibleLabel ? 22 : 26} color={colors[labelColor]} />
         {hasVisibleLabel && (
           <Text
             variant="bodyStrong"
-            color="onPrimaryFill"
+            color={labelColor}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {label}

@@ -27,8 +27,7 @@ export function ActiveFilterChips({ filter, options, onChange }: ActiveFilterChi
   return (
     <View style={styles.bar}>
       <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >

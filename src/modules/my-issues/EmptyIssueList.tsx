@@ -6,6 +6,8 @@ import type { IssueQuery } from "@/api/issues.api";
 import { EmptyState } from "@/components/EmptyState";
 import { getSearchedKey } from "@/utils/issueFilter";
 
+const NON_BREAKING_HYPHEN = "\u2011";
+
 type EmptyIssueListProps = {
   query: IssueQuery;
   isFiltered: boolean;
@@ -33,7 +35,7 @@ export function EmptyIssueList({
     return (
       <EmptyState
         icon={SearchX}
-        title={`No issue has the key ${searchedKey}`}
+        title={`No issue has the key ${searchedKey.replace("-", NON_BREAKING_HYPHEN)}`}
         message="Check the key, or look for it in titles."
         action={{ label: "Search titles instead", onPress: onSearchTitles }}
       />
