@@ -137,12 +137,6 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
-CREATE TABLE "socket_io_attachments" (
-	"id" bigserial PRIMARY KEY NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"payload" "bytea"
-);
---> statement-breakpoint
 CREATE TABLE "column_issue_counts" (
 	"column_id" uuid PRIMARY KEY NOT NULL,
 	"issue_count" integer NOT NULL

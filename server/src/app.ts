@@ -1,5 +1,4 @@
 import compression from "compression";
-import cors from "cors";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Context } from "./context.js";
@@ -9,17 +8,13 @@ import { createRequestLogger } from "./http/request-logger.js";
 import { MAX_JSON_BODY_BYTES } from "./limits.js";
 import { routes } from "./routes.js";
 
-const PREFLIGHT_MAX_AGE_SECONDS = 7200;
-
 export function createApp(context: Context): Express {
   const app = express();
   app.set("trust proxy", context.config.trustedProxyCount);
   app.set("etag", false);
 
   app.use(createRequestLogger(context.logger));
-  // Any origin may call the API: it uses no cookies, so a browser adds no credentials by itself.
-  app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
+  app.use(helmet());
   app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   app.use((_request, response, next) => {

@@ -9,7 +9,7 @@ import { assertDatabaseMigrated } from "./database/migrate.js";
 import { createLogger } from "./logger.js";
 import { startUploadCleanup } from "./modules/attachments/upload-cleanup.js";
 import { createRateLimiters } from "./modules/auth/rate-limits.js";
-import { createPublisher, createSocketServer } from "./realtime/socket-server.js";
+import { createSocketServer } from "./realtime/socket-server.js";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -28,21 +28,29 @@ export async function startServer(
   logger = createLogger(config.logLevel),
 ): Promise<RunningServer> {
   const database = openDatabase(config.databaseUrl);
-  await assertDatabaseMigrated(database);
+  const context = { config, database, logger, rateLimiters: createRateLimiters(database.$client) };
+  try {
+    await assertDatabaseMigrated(database);
+    const httpServer = await startHttpServer(context);
+    const stopUploadCleanup = startUploadCleanup(context);
+    return {
+      port: httpServer.port,
+      async close() {
+        await httpServer.close();
+        await stopUploadCleanup();
+        await closeDatabase(database);
+      },
+    };
+  } catch (error) {
+    await closeDatabase(database);
+    throw error;
+  }
+}
 
-  const socketServer = await createSocketServer(database, logger);
-  const context: Context = {
-    config,
-    database,
-    logger,
-    publisher: createPublisher(socketServer),
-    rateLimiters: createRateLimiters(database.$client),
-  };
+async function startHttpServer(context: Context): Promise<RunningServer> {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
+  const { socketServer, subscription } = await createSocketServer(context);
   socketServer.attach(httpServer);
-
-  await once(httpServer.listen(config.port, config.host), "listening");
-  const stopUploadCleanup = startUploadCleanup(context);
 
   async function close() {
     const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
@@ -52,9 +60,14 @@ export async function startServer(
     await socketServer.close();
     clearTimeout(timeout);
     clearInterval(interval);
-    await stopUploadCleanup();
-    await closeDatabase(database);
+    await subscription.close();
   }
 
+  try {
+    await once(httpServer.listen(context.config.port, context.config.host), "listening");
+  } catch (error) {
+    await close();
+    throw error;
+  }
   return { port: (httpServer.address() as AddressInfo).port, close };
 }

@@ -5,6 +5,8 @@ import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_TIMEOUT_MS = 30_000;
+/** With the system's default, a connection to a host that has vanished stays open for two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg defaults to $USER, which service managers and containers often leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -14,13 +16,20 @@ export type Database = ReturnType<typeof openDatabase>;
 /** The database or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+}
+
 /** Connects on the first query. Release the connections with `closeDatabase`. */
 export function openDatabase(databaseUrl: string) {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...getConnectionOptions(databaseUrl),
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
-    keepAlive: true,
   });
   discardLostConnections(pool);
   return drizzle(pool, { casing: "snake_case" });
@@ -39,8 +48,8 @@ function discardLostConnections(pool: pg.Pool): void {
   pool.on("error", () => {});
   pool.on("connect", (client) => {
     client.on("error", () => {});
-    // Socket.IO's adapter never releases a lost connection, nor does Drizzle if BEGIN fails,
-    // so each outage would shrink the pool. A later release by the holder must then do nothing.
+    // Drizzle does not release a connection on which BEGIN fails, so each outage would shrink
+    // the pool. A later release by the holder must then do nothing.
     client.once("end", () => {
       if (!acquiredClients.has(client)) return;
       client.release(true);

@@ -22,8 +22,3 @@ export const eventPayloadSchemas = {
 
 export type EventName = keyof typeof eventPayloadSchemas;
 export type EventPayload<Name extends EventName> = z.infer<(typeof eventPayloadSchemas)[Name]>;
-
-/** Sends an event to the sockets of `userIds` on every server process. */
-export interface Publisher {
-  publish<Name extends EventName>(userIds: string[], name: Name, payload: EventPayload<Name>): void;
-}

@@ -1,7 +1,12 @@
 import type { Context } from "../context.js";
 import type { Executor } from "../database/client.js";
 import { listActiveMemberIds } from "../modules/projects/membership.js";
+import { publishMessages, type ChannelMessage } from "./channel.js";
 import type { EventName, EventPayload } from "./events.js";
+import { getUserRoom } from "./rooms.js";
+
+/** Keeps a message within the size that the channel allows. */
+const MAX_ROOMS_PER_MESSAGE = 150;
 
 /** Collects the events of a transaction. They are published only if it commits. */
 export interface Outbox {
@@ -23,9 +28,9 @@ interface PendingEvent {
   payload: EventPayload<EventName>;
 }
 
-/** Runs `write` in a transaction, and publishes the events that it added after the commit. */
-export async function runTransaction<Result>(
-  { database, publisher }: Context,
+/** Runs `write` in a transaction, and publishes the events that it added with the commit. */
+export function runTransaction<Result>(
+  { database }: Context,
   write: (transaction: Executor, outbox: Outbox) => Promise<Result>,
 ): Promise<Result> {
   const pendingEvents: PendingEvent[] = [];
@@ -36,22 +41,25 @@ export async function runTransaction<Result>(
       pendingEvents.push({ audience: { userId }, name, payload }),
   };
 
-  const { result, events } = await database.transaction(async (transaction) => ({
-    result: await write(transaction, outbox),
-    events: await resolveRecipients(transaction, pendingEvents),
-  }));
-  for (const { userIds, name, payload } of events) publisher.publish(userIds, name, payload);
-  return result;
+  return database.transaction(async (transaction) => {
+    const result = await write(transaction, outbox);
+    await publishMessages(transaction, await buildMessages(transaction, pendingEvents));
+    return result;
+  });
 }
 
-async function resolveRecipients(transaction: Executor, pendingEvents: PendingEvent[]) {
-  const events = [];
+/** An event without recipients gives no message: Socket.IO treats "no rooms" as "everyone". */
+async function buildMessages(transaction: Executor, pendingEvents: PendingEvent[]) {
+  const messages: ChannelMessage[] = [];
   for (const { audience, name, payload } of pendingEvents) {
     const userIds =
       "userId" in audience
         ? [audience.userId]
         : await listActiveMemberIds(transaction, audience.projectId);
-    events.push({ userIds, name, payload });
+    for (let offset = 0; offset < userIds.length; offset += MAX_ROOMS_PER_MESSAGE) {
+      const rooms = userIds.slice(offset, offset + MAX_ROOMS_PER_MESSAGE).map(getUserRoom);
+      messages.push({ type: "emit", rooms, name, payload });
+    }
   }
-  return events;
+  return messages;
 }

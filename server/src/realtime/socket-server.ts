@@ -1,63 +1,71 @@
-import { once } from "node:events";
-import { createAdapter } from "@socket.io/postgres-adapter";
-import type { Pool, PoolClient } from "pg";
-import type { Logger } from "pino";
 import { Server, type Socket } from "socket.io";
-import type { Database } from "../database/client.js";
-import { findCaller } from "../modules/auth/authentication.js";
-import type { Publisher } from "./events.js";
+import type { Context } from "../context.js";
+import { findCaller, type Caller } from "../modules/auth/authentication.js";
+import { subscribeToMessages, type ChannelMessage, type Subscription } from "./channel.js";
 import { getSessionRoom, getUserRoom } from "./rooms.js";
 
 /** Clients send nothing but their handshake. */
 const MAX_MESSAGE_BYTES = 4096;
 
-export async function createSocketServer(database: Database, logger: Logger): Promise<Server> {
+/**
+ * A socket stays open only while this process receives every message. Otherwise its transport is
+ * closed, so the client reconnects, authenticates again and refetches what it has missed.
+ */
+export async function createSocketServer(
+  context: Context,
+): Promise<{ socketServer: Server; subscription: Subscription }> {
+  const { config, logger } = context;
   const socketServer = new Server({
     // Long polling would need sticky sessions across server processes.
     transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(database.$client, {
-      errorHandler: (error) => logger.warn({ error }, "Socket.IO adapter query failed"),
-    }),
   });
+  const subscription = await subscribeToMessages(config.databaseUrl, {
+    onMessage: (message) => applyMessage(socketServer, message),
+    onInterruption: () => {
+      logger.warn("The LISTEN connection to PostgreSQL ended; closing all sockets");
+      for (const socket of socketServer.sockets.sockets.values()) socket.conn.close();
+    },
+  });
+
+  function closeAfterError(socket: Socket, error: unknown): void {
+    logger.error({ error }, "Socket authentication failed");
+    // A client gives up after a rejection, but reconnects by itself after a closed transport.
+    socket.conn.close();
+  }
 
   socketServer.use((socket, next) => {
-    joinCallerRooms(database, socket).then(
-      (isAuthenticated) => next(isAuthenticated ? undefined : new Error("unauthorized")),
-      (error: unknown) => {
-        logger.error({ error }, "Socket authentication failed");
-        // A client gives up after a rejection, but reconnects by itself after a closed transport.
-        socket.conn.close();
-      },
+    findSocketCaller(context, socket)
+      .then(async (caller) => {
+        if (!caller) return next(new Error("unauthorized"));
+        if (!subscription.isActive()) return void socket.conn.close();
+        await socket.join([getUserRoom(caller.userId), getSessionRoom(caller.sessionId)]);
+        next();
+      })
+      .catch((error: unknown) => closeAfterError(socket, error));
+  });
+
+  // A revocation during the first check found no socket to close, so the check is repeated.
+  socketServer.on("connection", (socket) => {
+    findSocketCaller(context, socket).then(
+      (caller) => caller ?? socket.disconnect(true),
+      (error: unknown) => closeAfterError(socket, error),
     );
   });
-  await waitForAdapterSubscription(database.$client);
-  return socketServer;
+  return { socketServer, subscription };
 }
 
-export function createPublisher(socketServer: Server): Publisher {
-  return {
-    publish(userIds, name, payload) {
-      // Socket.IO treats an empty list of rooms as "everyone".
-      if (userIds.length > 0) socketServer.to(userIds.map(getUserRoom)).emit<string>(name, payload);
-    },
-  };
+function applyMessage(socketServer: Server, message: ChannelMessage): void {
+  const recipients = socketServer.to(message.rooms);
+  if (message.type === "emit") recipients.emit(message.name, message.payload);
+  else recipients.except(message.excludedRooms).disconnectSockets(true);
 }
 
-/**
- * The adapter has no ready event. It takes the pool's next connection and sends LISTEN; before that
- * completes it misses messages, and closing it would leak the connection.
- */
-async function waitForAdapterSubscription(pool: Pool): Promise<void> {
-  const [client] = (await once(pool, "acquire")) as [PoolClient];
-  await once(client, "drain");
-}
-
-async function joinCallerRooms(database: Database, socket: Socket): Promise<boolean> {
+async function findSocketCaller(
+  { database }: Context,
+  socket: Socket,
+): Promise<Caller | undefined> {
   const token: unknown = socket.handshake.auth.token;
-  const caller = typeof token === "string" ? await findCaller(database, token) : undefined;
-  if (!caller) return false;
-  await socket.join([getUserRoom(caller.userId), getSessionRoom(caller.sessionId)]);
-  return true;
+  return typeof token === "string" ? findCaller(database, token) : undefined;
 }

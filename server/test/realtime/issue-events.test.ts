@@ -4,10 +4,12 @@ import {
   createTeamWithIssue,
   createTestIssue,
   createTestProject,
+  createTestUser,
   removeTestMember,
   type TestUser,
 } from "../support/factories.js";
 import { patchIssue } from "../support/issues.js";
+import { runConcurrently } from "../support/repeat.js";
 import { startTestServer } from "../support/test-server.js";
 import { connectTestSocket } from "../support/test-socket.js";
 
@@ -92,6 +94,17 @@ describe("issue events", () => {
     await patchIssue(user, issue, patch);
 
     expect(await getEvents()).toEqual([]);
+  });
+
+  it("reaches every member of a project that is too large for one message", async () => {
+    const user = await createTestUser(server);
+    const members = await runConcurrently(200, () => createTestUser(server, { orgId: user.orgId }));
+    const project = await createTestProject(server, [user, ...members]);
+    const sockets = await Promise.all(members.map((member) => connectTestSocket(server, member)));
+
+    await createTestIssue(user, project);
+
+    await expect.poll(() => sockets.filter(({ events }) => events.length === 1).length).toBe(200);
   });
 
   it("sends nothing to a member of another project", async () => {

@@ -16,7 +16,7 @@ export async function connectTestSocket(server: { url: string }, user: { accessT
   const events: { name: string; payload: unknown }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
   await new Promise<void>((resolve, reject) =>
-    socket.on("connect", resolve).on("connect_error", reject),
+    socket.on("connect", resolve).on("connect_error", reject).on("disconnect", reject),
   );
   return { socket, events };
 }

@@ -39,7 +39,7 @@ export const notifications = pgTable(
     commentId: uuid().references(() => comments.id, { onDelete: "set null" }),
     actorId: referenceColumn(() => users.id),
     event: notificationEventEnum().notNull(),
-    /** The new status name or the new due date. */
+    /** The new status name, the new due date, or the new assignee's name unless it is `userId`. */
     detail: text(),
     readAt: timestampColumn(),
     createdAt: createdAtColumn(),
