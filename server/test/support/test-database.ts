@@ -15,8 +15,8 @@ export async function runMaintenanceQuery(query: string) {
   }
 }
 
-export async function createEmptyDatabase() {
-  const name = `tessera_test_${randomBytes(8).toString("hex")}`;
+export async function createEmptyDatabase(namePrefix = "tessera_test") {
+  const name = `${namePrefix}_${randomBytes(8).toString("hex")}`;
   // The C locale folds and sorts only ASCII, so no test passes because of the machine's locale.
   await runMaintenanceQuery(
     `create database ${name} template template0 encoding 'UTF8' locale 'C'`,
