@@ -8,6 +8,7 @@ export const LIMITS = {
   filterValueCount: 50,
   pageSize: 500,
   attachmentBytes: 25 * 1024 * 1024,
+  attachmentsPerComment: 50,
   passwordMinLength: 10,
   passwordMaxLength: 256,
   minutesPerDay: 1440,
@@ -21,4 +22,5 @@ export const LIMITS = {
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
 export const MAX_HTML_DEPTH = 50;
+export const MAX_LABELS_PER_ISSUE = 200;
 export const DEFAULT_PAGE_SIZE = 50;

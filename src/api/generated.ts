@@ -818,7 +818,7 @@ export type Notification = {
   issueTitle: string;
   commentId: string | null;
   actor: UserSummary;
-  /** The new status name or the new due date */
+  /** The new status name, the new due date, or the new assignee's name if that is not the recipient */
   detail: string | null;
   readAt: string | null;
   createdAt: string;

@@ -8,6 +8,7 @@ export const LIMITS = {
   filterValueCount: 50,
   pageSize: 500,
   attachmentBytes: 26214400,
+  attachmentsPerComment: 50,
   passwordMinLength: 10,
   passwordMaxLength: 256,
   minutesPerDay: 1440,

@@ -1,6 +1,4 @@
-import { getDatabaseError } from "../database/errors.js";
-
-const UNDEFINED_TABLE = "42P01";
+import { getDatabaseError, UNDEFINED_TABLE } from "../database/errors.js";
 
 /** An error that the administrator can correct. Its message is printed as one line. */
 export class AdminError extends Error {}

@@ -1,7 +1,7 @@
-import { eq, or } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Executor } from "../database/client.js";
 import { boards, organisations, projects, users } from "../database/schema/index.js";
-import { normalizeIdentifier } from "../modules/users/users.service.js";
+import { findUser } from "../modules/users/users.service.js";
 import { AdminError } from "./errors.js";
 import { getByName, hasName } from "./named-records.js";
 
@@ -25,15 +25,6 @@ export async function createOrganisationFilter(
 ) {
   if (idOrName === undefined) return undefined;
   return eq(table.orgId, (await getOrganisation(executor, idOrName)).id);
-}
-
-export async function findUser(executor: Executor, usernameOrEmail: string) {
-  const identifier = normalizeIdentifier(usernameOrEmail);
-  const [user] = await executor
-    .select()
-    .from(users)
-    .where(or(eq(users.username, identifier), eq(users.email, identifier)));
-  return user;
 }
 
 export async function getUserByIdentifier(executor: Executor, usernameOrEmail: string) {

@@ -1,7 +1,7 @@
 import { afterAll, describe, expect, it } from "vitest";
 import { countStoredFiles, createTestAttachment, uploadFile } from "../support/attachments.js";
-import { createTestTeamWithIssue } from "../support/comments.js";
 import {
+  createTeamWithIssue,
   createTestIssue,
   createTestTeam,
   createTestUser,
@@ -25,7 +25,7 @@ async function listIssueAttachments(user: TestUser, issue: { id: string }) {
 
 describe("an upload with issueId", () => {
   it("is listed on the issue for every member", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
 
     const { id } = await createTestAttachment(user, { issueId: issue.id });
 
@@ -33,7 +33,7 @@ describe("an upload with issueId", () => {
   });
 
   it("sends issue:updated when it is added and when it is deleted", async () => {
-    const { user, teammate, project, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, project, issue } = await createTeamWithIssue(server);
     const { events } = await connectTestSocket(server, teammate);
 
     const { id } = await createTestAttachment(user, { issueId: issue.id });
@@ -55,7 +55,7 @@ describe("a description", () => {
   });
 
   it("attaches the uploads that it links to when it is edited", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const { id } = await createTestAttachment(user);
     const descriptionHtml = `<p><a href="/attachments/${id}">report.pdf</a></p>`;
 
@@ -74,7 +74,7 @@ describe("a description", () => {
   });
 
   it("does not take an attachment from another issue", async () => {
-    const { user, project, issue } = await createTestTeamWithIssue(server);
+    const { user, project, issue } = await createTeamWithIssue(server);
     const attachment = await createTestAttachment(user, { issueId: issue.id });
 
     await createTestIssue(user, project, { descriptionHtml: buildImageHtml(attachment) });
@@ -83,7 +83,7 @@ describe("a description", () => {
   });
 
   it("can be saved after an attachment that it references was deleted", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const attachment = await createTestAttachment(user, { issueId: issue.id });
     await user.api.delete(`/attachments/${attachment.id}`).expect(204);
 
@@ -106,7 +106,7 @@ describe("DELETE /attachments/{id}", () => {
   });
 
   it("returns 403 to a member who is not the uploader", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestAttachment(user, { issueId: issue.id });
 
     await teammate.api.delete(`/attachments/${id}`).expect(403);
@@ -115,7 +115,7 @@ describe("DELETE /attachments/{id}", () => {
 
 describe("access to attachments", () => {
   it("refuses an upload to an issue of another project", async () => {
-    const { outsider, issue } = await createTestTeamWithIssue(server);
+    const { outsider, issue } = await createTeamWithIssue(server);
 
     await uploadFile(outsider, { issueId: issue.id }).expect(404);
   });
@@ -123,7 +123,7 @@ describe("access to attachments", () => {
   it.each(["get", "delete"] as const)(
     "refuses %s to a member of another project",
     async (method) => {
-      const { user, outsider, issue } = await createTestTeamWithIssue(server);
+      const { user, outsider, issue } = await createTeamWithIssue(server);
       const { id } = await createTestAttachment(user, { issueId: issue.id });
 
       await outsider.api[method](`/attachments/${id}`).expect(404);
@@ -138,7 +138,7 @@ describe("access to attachments", () => {
   });
 
   it("ends for an uploader who was removed from the project", async () => {
-    const { user, project, issue } = await createTestTeamWithIssue(server);
+    const { user, project, issue } = await createTeamWithIssue(server);
     const { id } = await createTestAttachment(user, { issueId: issue.id });
     await removeTestMember(server, project, user);
 

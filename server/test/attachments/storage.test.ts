@@ -4,16 +4,14 @@ import path from "node:path";
 import { eq } from "drizzle-orm";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 import { attachments } from "../../src/database/schema/index.js";
-import { createLogger } from "../../src/logger.js";
-import { startUploadCleanup } from "../../src/modules/attachments/upload-cleanup.js";
+import { startServer } from "../../src/server.js";
 import {
   countStoredFiles,
   createTestAttachment,
   downloadFile,
   uploadFile,
 } from "../support/attachments.js";
-import { createTestTeamWithIssue } from "../support/comments.js";
-import { createTestUser } from "../support/factories.js";
+import { createTeamWithIssue, createTestUser } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer();
@@ -39,11 +37,10 @@ async function setAttachmentAge({ id }: { id: string }, dayCount: number) {
     .where(eq(attachments.id, id));
 }
 
-/** The first run starts at once, and stopping waits for it. */
+/** A server runs the cleanup when it starts, and closing it waits for that run. */
 async function runCleanup() {
-  const { config, database } = server;
-  const stopCleanup = startUploadCleanup({ config, database, logger: createLogger("error") });
-  await stopCleanup();
+  const otherServer = await startServer({ ...server.config, logLevel: "error" });
+  await otherServer.close();
 }
 
 describe("a storage error", () => {
@@ -94,7 +91,7 @@ describe("the cleanup", () => {
   });
 
   it("keeps an attached file of any age", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const attachment = await createTestAttachment(user, { issueId: issue.id });
     await setAttachmentAge(attachment, 400);
 

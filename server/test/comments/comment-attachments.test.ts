@@ -1,18 +1,14 @@
 import { afterAll, describe, expect, it } from "vitest";
 import { countStoredFiles, createTestAttachment, downloadFile } from "../support/attachments.js";
-import {
-  createTestComment,
-  createTestTeamWithIssue,
-  listComments,
-  postComment,
-} from "../support/comments.js";
+import { createTestComment, listComments, postComment } from "../support/comments.js";
+import { createTeamWithIssue } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer();
 afterAll(server.close);
 
 async function createTeamWithAttachedComment() {
-  const team = await createTestTeamWithIssue(server);
+  const team = await createTeamWithIssue(server);
   const attachment = await createTestAttachment(team.user);
   const comment = await createTestComment(team.user, team.issue, {
     attachmentIds: [attachment.id],
@@ -30,7 +26,7 @@ describe("a comment's attachments", () => {
   });
 
   it("allow an empty body", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const { id } = await createTestAttachment(user);
 
     await postComment(user, issue, { bodyHtml: "", attachmentIds: [id] }).expect(201);
@@ -43,7 +39,7 @@ describe("a comment's attachments", () => {
   });
 
   it("cannot include another user's upload", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestAttachment(teammate);
 
     await postComment(user, issue, { attachmentIds: [id] }).expect(404);

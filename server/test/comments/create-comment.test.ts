@@ -2,13 +2,8 @@ import { randomUUID } from "node:crypto";
 import { afterAll, describe, expect, it } from "vitest";
 import { LIMITS, MAX_HTML_DEPTH } from "../../src/limits.js";
 import { createTestAttachment } from "../support/attachments.js";
-import {
-  createTestComment,
-  createTestTeamWithIssue,
-  listComments,
-  postComment,
-} from "../support/comments.js";
-import { createTestIssue } from "../support/factories.js";
+import { createTestComment, listComments, postComment } from "../support/comments.js";
+import { createTeamWithIssue, createTestIssue } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
 import { connectTestSocket } from "../support/test-socket.js";
 
@@ -17,7 +12,7 @@ afterAll(server.close);
 
 describe("POST /issues/{id}/comments", () => {
   it("returns the new comment", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const id = randomUUID();
 
     expect(await createTestComment(user, issue, { id, bodyHtml: "<p>Hello</p>" })).toEqual({
@@ -35,14 +30,14 @@ describe("POST /issues/{id}/comments", () => {
   });
 
   it("sanitises the body", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const bodyHtml = '<p onclick="run()">Hello<script>run()</script></p>';
 
     expect((await createTestComment(user, issue, { bodyHtml })).bodyHtml).toBe("<p>Hello</p>");
   });
 
   it("makes the author a watcher", async () => {
-    const { teammate, issue } = await createTestTeamWithIssue(server);
+    const { teammate, issue } = await createTeamWithIssue(server);
 
     await createTestComment(teammate, issue);
 
@@ -50,7 +45,7 @@ describe("POST /issues/{id}/comments", () => {
   });
 
   it("sends comment:created to the project's members", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { events } = await connectTestSocket(server, teammate);
 
     const comment = await createTestComment(user, issue);
@@ -68,7 +63,7 @@ describe("POST /issues/{id}/comments", () => {
     ["too many nested elements", "<span>".repeat(MAX_HTML_DEPTH + 1), `${MAX_HTML_DEPTH} deep`],
     ["a NUL character", "<p>a\0</p>", "NUL"],
   ])("rejects a body with %s", async (_problem, bodyHtml, expectedReason) => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
 
     const { body } = await postComment(user, issue, { bodyHtml }).expect(400);
 
@@ -78,7 +73,7 @@ describe("POST /issues/{id}/comments", () => {
 
 describe("a repeated comment id", () => {
   it("stores one comment for concurrent requests", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const id = randomUUID();
 
     const responses = await Promise.all([1, 2, 3].map(() => postComment(user, issue, { id })));
@@ -88,7 +83,7 @@ describe("a repeated comment id", () => {
   });
 
   it("returns the stored comment with its attachments", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const attachment = await createTestAttachment(user);
     const newComment = { id: randomUUID(), attachmentIds: [attachment.id] };
     await createTestComment(user, issue, newComment);
@@ -99,7 +94,7 @@ describe("a repeated comment id", () => {
   });
 
   it("returns 409 to another user", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestComment(user, issue);
 
     const { body } = await postComment(teammate, issue, { id }).expect(409);
@@ -108,7 +103,7 @@ describe("a repeated comment id", () => {
   });
 
   it("does not restore a deleted comment", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const { id } = await createTestComment(user, issue);
     await user.api.delete(`/comments/${id}`).expect(204);
 
@@ -120,7 +115,7 @@ describe("a repeated comment id", () => {
 
 describe("replies", () => {
   it("gives a reply to a reply the same parent", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const parent = await createTestComment(user, issue);
     const reply = await createTestComment(user, issue, { parentCommentId: parent.id });
 
@@ -130,14 +125,14 @@ describe("replies", () => {
   });
 
   it("returns 404 for a parent on another issue", async () => {
-    const { user, project, issue } = await createTestTeamWithIssue(server);
+    const { user, project, issue } = await createTeamWithIssue(server);
     const parent = await createTestComment(user, await createTestIssue(user, project));
 
     await postComment(user, issue, { parentCommentId: parent.id }).expect(404);
   });
 
   it("keeps a reply whose parent was deleted while it was being written", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const parent = await createTestComment(user, issue);
     await user.api.delete(`/comments/${parent.id}`).expect(204);
 

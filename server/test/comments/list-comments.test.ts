@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { afterAll, describe, expect, it } from "vitest";
 import { comments } from "../../src/database/schema/index.js";
 import { createTestAttachment } from "../support/attachments.js";
-import { createTestComment, createTestTeamWithIssue, listComments } from "../support/comments.js";
-import { createTestIssue } from "../support/factories.js";
+import { createTestComment, listComments } from "../support/comments.js";
+import { createTeamWithIssue, createTestIssue } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer();
@@ -11,13 +11,13 @@ afterAll(server.close);
 
 describe("GET /issues/{id}/comments", () => {
   it("returns an empty page for an issue without comments", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
 
     await user.api.get(`/issues/${issue.id}/comments`).expect(200, { items: [], nextCursor: null });
   });
 
   it("lists the issue's comments and replies, oldest first", async () => {
-    const { user, teammate, project, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, project, issue } = await createTeamWithIssue(server);
     const first = await createTestComment(user, issue);
     const second = await createTestComment(teammate, issue);
     const reply = await createTestComment(teammate, issue, { parentCommentId: first.id });
@@ -27,7 +27,7 @@ describe("GET /issues/{id}/comments", () => {
   });
 
   it("returns each comment once when a page ends among equal timestamps", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const ids = Array.from({ length: 5 }, () => randomUUID()).sort();
     await server.database
       .insert(comments)
@@ -42,7 +42,7 @@ describe("GET /issues/{id}/comments", () => {
   });
 
   it("gives each comment its own attachments", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
     const first = await createTestAttachment(user);
     const second = await createTestAttachment(user);
     for (const attachmentIds of [[first.id], [], [second.id]]) {
@@ -57,7 +57,7 @@ describe("GET /issues/{id}/comments", () => {
   });
 
   it("rejects a malformed cursor", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
 
     await user.api.get(`/issues/${issue.id}/comments?cursor=abc`).expect(400);
   });

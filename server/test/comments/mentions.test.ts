@@ -2,12 +2,12 @@ import { afterAll, describe, expect, it } from "vitest";
 import {
   buildMentionHtml,
   createTestComment,
-  createTestTeamWithIssue,
   listComments,
   listNotifications,
   postComment,
 } from "../support/comments.js";
 import {
+  createTeamWithIssue,
   createTestIssue,
   createTestProject,
   createTestUser,
@@ -20,7 +20,7 @@ afterAll(server.close);
 
 describe("mentions", () => {
   it("notify the mentioned member, who does not watch the issue", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
 
     const comment = await createTestComment(user, issue, { bodyHtml: buildMentionHtml(teammate) });
 
@@ -30,7 +30,7 @@ describe("mentions", () => {
   });
 
   it("do not notify an author who mentions themselves", async () => {
-    const { user, issue } = await createTestTeamWithIssue(server);
+    const { user, issue } = await createTeamWithIssue(server);
 
     await createTestComment(user, issue, { bodyHtml: buildMentionHtml(user) });
 
@@ -52,7 +52,7 @@ describe("mentions", () => {
   });
 
   it("are not made by a typed email address or username", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const bodyHtml = `<p>${teammate.email} @${teammate.username}</p>`;
 
     await createTestComment(user, issue, { bodyHtml });
@@ -61,7 +61,7 @@ describe("mentions", () => {
   });
 
   it("return 404 for a user outside the project", async () => {
-    const { user, outsider, issue } = await createTestTeamWithIssue(server);
+    const { user, outsider, issue } = await createTeamWithIssue(server);
 
     await postComment(user, issue, { bodyHtml: buildMentionHtml(outsider) }).expect(404);
 
@@ -69,7 +69,7 @@ describe("mentions", () => {
   });
 
   it("can name a former member", async () => {
-    const { user, teammate, project, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, project, issue } = await createTeamWithIssue(server);
     await removeTestMember(server, project, teammate);
     const bodyHtml = buildMentionHtml(teammate);
 
@@ -79,7 +79,7 @@ describe("mentions", () => {
 
 describe("mentions in an edit", () => {
   it("notify a newly mentioned member", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestComment(user, issue);
 
     await user.api.patch(`/comments/${id}`).send({ bodyHtml: buildMentionHtml(teammate) });
@@ -88,7 +88,7 @@ describe("mentions in an edit", () => {
   });
 
   it("do not notify a member who was already mentioned", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const bodyHtml = buildMentionHtml(teammate);
     const { id } = await createTestComment(user, issue, { bodyHtml });
 

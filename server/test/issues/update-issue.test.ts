@@ -1,4 +1,6 @@
+import { eq } from "drizzle-orm";
 import { afterAll, describe, expect, it } from "vitest";
+import { issueLabels, issues } from "../../src/database/schema/index.js";
 import {
   createTeamWithIssue,
   createTestBoard,
@@ -8,6 +10,7 @@ import {
 } from "../support/factories.js";
 import { fetchIssue, fetchIssueTitles, patchIssue } from "../support/issues.js";
 import { getSortedStatuses, runConcurrently } from "../support/repeat.js";
+import { countBlockedQueries } from "../support/test-database.js";
 import { startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer();
@@ -73,6 +76,22 @@ describe("PATCH /issues/{id}", () => {
       dueDate: "2027-03-01",
       priority: "high",
     });
+  });
+
+  it("applies the later of two concurrent label changes", async () => {
+    const { user, project, issue } = await createTeamWithIssue(server);
+
+    const { response } = await server.database.transaction(async (transaction) => {
+      await transaction.update(issues).set({ priority: "high" }).where(eq(issues.id, issue.id));
+      await transaction
+        .insert(issueLabels)
+        .values({ issueId: issue.id, labelId: project.labels.backend.id });
+      const response = Promise.resolve(patchIssue(user, issue, { labelIds: [] }));
+      await expect.poll(() => countBlockedQueries(server.database)).toBe(1);
+      return { response };
+    });
+
+    expect((await response).body.labelIds).toEqual([]);
   });
 
   it("increases updatedAt on a change of labels alone", async () => {

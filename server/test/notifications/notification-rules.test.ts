@@ -4,10 +4,11 @@ import { notifications } from "../../src/database/schema/index.js";
 import {
   buildMentionHtml,
   createTestComment,
-  createTestTeamWithIssue,
+  listNotifications,
   postComment,
 } from "../support/comments.js";
 import {
+  createTeamWithIssue,
   buildNewIssue,
   createTestTeam,
   deactivateTestUser,
@@ -19,7 +20,7 @@ import { startTestServer } from "../support/test-server.js";
 const server = await startTestServer();
 afterAll(server.close);
 
-type Team = Awaited<ReturnType<typeof createTestTeamWithIssue>>;
+type Team = Awaited<ReturnType<typeof createTeamWithIssue>>;
 
 /** In each, `teammate` is the actor and `user`, who watches the issue, is the recipient. */
 const ACTIONS = {
@@ -55,7 +56,7 @@ async function listStoredEvents(user: TestUser) {
 
 describe.each(EVENTS)("the event %s", (event) => {
   it("notifies its recipient", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
 
     await ACTIONS[event](team);
 
@@ -63,7 +64,7 @@ describe.each(EVENTS)("the event %s", (event) => {
   });
 
   it("does not notify the actor", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
 
     await ACTIONS[event]({ ...team, teammate: team.user });
 
@@ -71,7 +72,7 @@ describe.each(EVENTS)("the event %s", (event) => {
   });
 
   it("does not notify a user who disabled it", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     await disableEvent(team.user, event);
 
     await ACTIONS[event](team);
@@ -82,7 +83,7 @@ describe.each(EVENTS)("the event %s", (event) => {
 
 describe.each(WATCHER_EVENTS)("the recipients of %s", (event) => {
   it("exclude a member who stopped watching", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     await team.user.api.delete(`/issues/${team.issue.id}/watch`).expect(204);
 
     await ACTIONS[event](team);
@@ -91,7 +92,7 @@ describe.each(WATCHER_EVENTS)("the recipients of %s", (event) => {
   });
 
   it("include an assignee who stopped watching", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     const { user, issue } = team;
     await user.api.patch(`/issues/${issue.id}`).send({ assigneeId: user.id }).expect(200);
     await user.api.delete(`/issues/${issue.id}/watch`).expect(204);
@@ -104,7 +105,7 @@ describe.each(WATCHER_EVENTS)("the recipients of %s", (event) => {
 
 describe.each([...WATCHER_EVENTS, "mentioned"] as const)("former members and %s", (event) => {
   it("does not notify an assignee and watcher who was removed", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     const { user, project, issue } = team;
     await user.api.patch(`/issues/${issue.id}`).send({ assigneeId: user.id }).expect(200);
     await removeTestMember(server, project, user);
@@ -115,7 +116,7 @@ describe.each([...WATCHER_EVENTS, "mentioned"] as const)("former members and %s"
   });
 
   it("does not notify a deactivated watcher", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     await deactivateTestUser(server, team.user);
 
     await ACTIONS[event](team);
@@ -135,18 +136,28 @@ describe("assignments", () => {
     expect(await listStoredEvents(teammate)).toEqual(["assigned"]);
   });
 
-  it("do not tell a watcher that they were assigned when someone else was", async () => {
-    const team = await createTestTeamWithIssue(server);
+  it("give a watcher the assignee's name", async () => {
+    const team = await createTeamWithIssue(server);
 
     await updateIssue(team, { assigneeId: team.teammate.id });
 
-    expect(await listStoredEvents(team.user)).toEqual([]);
+    expect(await listNotifications(team.user)).toMatchObject([
+      { event: "assigned", detail: team.teammate.displayName },
+    ]);
+  });
+
+  it("give the assignee no name", async () => {
+    const team = await createTeamWithIssue(server);
+
+    await updateIssue(team, { assigneeId: team.user.id });
+
+    expect(await listNotifications(team.user)).toMatchObject([{ event: "assigned", detail: null }]);
   });
 });
 
 describe("one notification per action", () => {
   it("is commented for a mentioned watcher who disabled mentioned", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     await disableEvent(team.user, "mentioned");
 
     await ACTIONS.mentioned(team);
@@ -155,7 +166,7 @@ describe("one notification per action", () => {
   });
 
   it("is assigned for an edit that also changes the status and the due date", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
     const columnId = team.project.columns.done.id;
 
     await updateIssue(team, { assigneeId: team.user.id, columnId, dueDate: "2027-03-01" });
@@ -164,7 +175,7 @@ describe("one notification per action", () => {
   });
 
   it("holds for a repeated comment id", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestComment(teammate, issue);
 
     await postComment(teammate, issue, { id }).expect(200);
@@ -175,7 +186,7 @@ describe("one notification per action", () => {
 
 describe("actions that notify nobody", () => {
   it("include an edit that changes nothing", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
 
     await updateIssue(team, { columnId: team.issue.columnId, dueDate: null, assigneeId: null });
 
@@ -183,7 +194,7 @@ describe("actions that notify nobody", () => {
   });
 
   it("include an edit of the title and the priority", async () => {
-    const team = await createTestTeamWithIssue(server);
+    const team = await createTeamWithIssue(server);
 
     await updateIssue(team, { title: "Another title", priority: "high" });
 
@@ -191,7 +202,7 @@ describe("actions that notify nobody", () => {
   });
 
   it("include an edit of a comment's text", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestComment(teammate, issue);
 
     await teammate.api.patch(`/comments/${id}`).send({ bodyHtml: "<p>New</p>" }).expect(200);

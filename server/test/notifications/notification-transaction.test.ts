@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from "vitest";
-import { createTestTeamWithIssue, listComments, postComment } from "../support/comments.js";
+import { listComments, postComment } from "../support/comments.js";
+import { createTeamWithIssue } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer();
@@ -10,7 +11,7 @@ await server.database.execute("alter table notifications add check (false)");
 
 describe("a write whose notification cannot be stored", () => {
   it("rolls back a comment", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
 
     await postComment(teammate, issue).expect(500);
 
@@ -18,7 +19,7 @@ describe("a write whose notification cannot be stored", () => {
   });
 
   it("rolls back an issue edit", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
 
     await teammate.api.patch(`/issues/${issue.id}`).send({ dueDate: "2027-03-01" }).expect(500);
 

@@ -1,10 +1,6 @@
 import { afterAll, describe, expect, it } from "vitest";
-import {
-  createTestComment,
-  createTestTeamWithIssue,
-  listNotifications,
-} from "../support/comments.js";
-import { removeTestMember, type TestUser } from "../support/factories.js";
+import { createTestComment, listNotifications } from "../support/comments.js";
+import { createTeamWithIssue, removeTestMember, type TestUser } from "../support/factories.js";
 import { startTestServer } from "../support/test-server.js";
 import { connectTestSocket } from "../support/test-socket.js";
 
@@ -13,7 +9,7 @@ afterAll(server.close);
 
 /** Gives `user` `count` notifications. `ids` lists them newest first. */
 async function createTeamWithNotifications(count: number) {
-  const team = await createTestTeamWithIssue(server);
+  const team = await createTeamWithIssue(server);
   for (let index = 0; index < count; index++) await createTestComment(team.teammate, team.issue);
   const ids = (await listNotifications(team.user)).map(({ id }: { id: string }) => id);
   return { ...team, ids };
@@ -25,7 +21,7 @@ function markAllRead(user: TestUser, newestNotificationId: string) {
 
 describe("GET /notifications", () => {
   it("describes the actor, the issue and the comment", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const comment = await createTestComment(teammate, issue);
     const { id, username, displayName } = teammate;
 
@@ -46,7 +42,7 @@ describe("GET /notifications", () => {
   });
 
   it("lists the newest first, with the new status or due date as the detail", async () => {
-    const { user, teammate, project, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, project, issue } = await createTeamWithIssue(server);
     const columnId = project.columns.done.id;
     for (const patch of [{ columnId }, { dueDate: "2027-03-01" }, { dueDate: null }]) {
       await teammate.api.patch(`/issues/${issue.id}`).send(patch).expect(200);
@@ -82,7 +78,7 @@ describe("GET /notifications", () => {
   });
 
   it("does not refer to a deleted comment", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { id } = await createTestComment(teammate, issue);
     await teammate.api.delete(`/comments/${id}`).expect(204);
 
@@ -129,7 +125,7 @@ describe("read state", () => {
 
 describe("notification events", () => {
   it("sends notification:new to the recipient", async () => {
-    const { user, teammate, issue } = await createTestTeamWithIssue(server);
+    const { user, teammate, issue } = await createTeamWithIssue(server);
     const { events } = await connectTestSocket(server, user);
 
     await createTestComment(teammate, issue);

@@ -1,12 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { createTestIssue, createTestTeam, type TestUser } from "./factories.js";
+import { createTeamWithIssue, type TestUser } from "./factories.js";
 import type { TestServer } from "./test-server.js";
-
-/** A team with an issue that `user` reported and therefore watches. */
-export async function createTestTeamWithIssue(server: TestServer) {
-  const team = await createTestTeam(server);
-  return { ...team, issue: await createTestIssue(team.user, team.project) };
-}
 
 export function postComment(author: TestUser, issue: { id: string }, overrides: object = {}) {
   return author.api
@@ -24,7 +18,7 @@ export async function createTestComment(
 
 /** A team with a comment that `user` wrote. `path` is the comment's API path. */
 export async function createTestTeamWithComment(server: TestServer) {
-  const team = await createTestTeamWithIssue(server);
+  const team = await createTeamWithIssue(server);
   const comment = await createTestComment(team.user, team.issue);
   return { ...team, comment, path: `/comments/${comment.id}` };
 }

@@ -1,24 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
-import openApiDocument from "../../openapi.json" with { type: "json" };
 import { logIn } from "../support/auth.js";
 import { buildNewIssue, createTestTeam } from "../support/factories.js";
+import { operations } from "../support/operations.js";
 import { startTestServer } from "../support/test-server.js";
 
 const server = await startTestServer({ ADMIN_CONTACT_EMAIL: "admin@example.com" });
 afterAll(server.close);
 const { user, project } = await createTestTeam(server);
-
-const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
-  Object.entries(pathItem).map(([method, operation]) => ({
-    method: method as "get" | "post" | "put" | "patch" | "delete",
-    path,
-    operationId: operation.operationId,
-    isPublic: operation.security.length === 0,
-    hasJsonBody: "application/json" in (operation.requestBody?.content ?? {}),
-  })),
-);
 
 const fillPath = (path: string, value: string = randomUUID()) => path.replace(/\{\w+\}/g, value);
 
@@ -67,6 +57,14 @@ describe("public routes", () => {
 
   it("reports health", async () => {
     await server.api.get("/health").expect(200, { status: "ok" });
+  });
+});
+
+describe("a request from another origin", () => {
+  it("gets no CORS permission", async () => {
+    const { headers } = await server.api.get("/health").set("Origin", "https://example.com");
+
+    expect(headers).not.toHaveProperty("access-control-allow-origin");
   });
 });
 

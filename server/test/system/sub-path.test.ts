@@ -4,7 +4,9 @@ import type { AddressInfo } from "node:net";
 import { pipeline } from "node:stream";
 import { io } from "socket.io-client";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
+import { createTestAttachment } from "../support/attachments.js";
 import { createTestUser } from "../support/factories.js";
+import { PDF_CONTENT } from "../support/media.js";
 import { createApiClient, startTestServer } from "../support/test-server.js";
 
 const SUB_PATH = "/tracker";
@@ -47,6 +49,14 @@ describe("behind a proxy at a sub-path", () => {
     );
 
     expect(body.id).toBe(user.id);
+  });
+
+  it("serves an attachment at the base URL followed by its url", async () => {
+    const { url } = await createTestAttachment(await createTestUser(server));
+
+    const response = await fetch((await startProxy()) + SUB_PATH + url);
+
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF_CONTENT);
   });
 
   it("accepts sockets", async () => {

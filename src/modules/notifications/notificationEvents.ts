@@ -19,7 +19,7 @@ export const NOTIFICATION_ICONS: Record<NotificationEvent, LucideIcon> = {
 function describeEvent({ event, detail }: Notification): string {
   switch (event) {
     case "assigned":
-      return "assigned you";
+      return detail ? `assigned it to ${detail}` : "assigned you";
     case "status_changed":
       return detail ? `moved it to ${detail}` : "changed the status";
     case "commented":

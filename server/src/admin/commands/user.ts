@@ -3,15 +3,10 @@ import type { Executor } from "../../database/client.js";
 import { getFirstRow } from "../../database/queries.js";
 import { users } from "../../database/schema/index.js";
 import { hashPassword } from "../../modules/auth/passwords.js";
-import { normalizeIdentifier } from "../../modules/users/users.service.js";
+import { findUser, normalizeIdentifier } from "../../modules/users/users.service.js";
 import { assertHasChanges, defineCommand, type CommandGroup } from "../command.js";
 import { AdminError } from "../errors.js";
-import {
-  createOrganisationFilter,
-  findUser,
-  getOrganisation,
-  getUserByIdentifier,
-} from "../lookups.js";
+import { createOrganisationFilter, getOrganisation, getUserByIdentifier } from "../lookups.js";
 import { nameOption, organisationOption, userOption } from "../options.js";
 import { generatePassword, toUserOutput, updateUser } from "../user-records.js";
 

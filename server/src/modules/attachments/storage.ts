@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, rename, rm, stat } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Context } from "../../context.js";
 import { ApiError } from "../../http/errors.js";
@@ -38,14 +38,20 @@ export async function withStagedObject<Result>(
   }
 }
 
+/** Returns once the files are on the disk, so that they survive a power failure like their record. */
 export async function storeObject(
   context: StorageContext,
   stagedObject: StagedObject,
 ): Promise<void> {
   const objectDirectory = getObjectDirectory(context, stagedObject.objectKey);
   await runStorageOperation(context, async () => {
+    for (const fileName of await readdir(stagedObject.directory)) {
+      await flushToDisk(path.join(stagedObject.directory, fileName));
+    }
+    await flushToDisk(stagedObject.directory);
     await mkdir(path.dirname(objectDirectory), { recursive: true });
     await rename(stagedObject.directory, objectDirectory);
+    await flushToDisk(path.dirname(objectDirectory));
   });
 }
 
@@ -90,6 +96,11 @@ export async function runStorageOperation<Result>(
 export function reportStorageError({ logger }: StorageContext, error: unknown): ApiError {
   logger.error({ error }, "A file operation in ATTACHMENT_DIRECTORY failed");
   return new ApiError("storage_failed", "The attachment storage is full or unavailable");
+}
+
+async function flushToDisk(fileOrDirectory: string): Promise<void> {
+  const handle = await open(fileOrDirectory);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** A failure is only logged: no record refers to the directory, so the request has succeeded. */

@@ -1,10 +1,10 @@
-import { and, eq, gt, isNull, lt, or, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, sql } from "drizzle-orm";
 import type { Context } from "../../context.js";
 import type { Executor } from "../../database/client.js";
 import { getFirstRow } from "../../database/queries.js";
 import { twoFactorChallenges, users } from "../../database/schema/index.js";
 import { ApiError } from "../../http/errors.js";
-import { normalizeIdentifier } from "../users/users.service.js";
+import { findUser, normalizeIdentifier } from "../users/users.service.js";
 import type { ChallengeAnswer, Credentials, Session, TwoFactorChallenge } from "./auth.schemas.js";
 import { hashPassword, verifyPassword } from "./passwords.js";
 import { limitLoginAttempt } from "./rate-limits.js";
@@ -25,13 +25,16 @@ export async function logIn(
   );
 
   return database.transaction(async (transaction) => {
-    // A concurrent password change either fails this check, or waits and then ends the new session.
+    // A concurrent password change or deactivation either fails this check, or waits and then
+    // ends the new session.
     const [currentUser] = await transaction
       .select()
       .from(users)
       .where(eq(users.id, user.id))
       .for("share");
-    if (currentUser?.passwordHash !== user.passwordHash) throw createInvalidCredentialsError();
+    if (currentUser?.passwordHash !== user.passwordHash || currentUser.deactivatedAt) {
+      throw createInvalidCredentialsError();
+    }
     return currentUser.twoFactorEnabled
       ? createChallenge(transaction, user.id)
       : createSession(transaction, user.id);
@@ -56,16 +59,9 @@ export async function answerChallenge(
 }
 
 async function verifyCredentials(executor: Executor, identifier: string, password: string) {
-  const [user] = await executor
-    .select()
-    .from(users)
-    .where(
-      and(
-        or(eq(users.username, identifier), eq(users.email, identifier)),
-        isNull(users.deactivatedAt),
-      ),
-    );
-  if (user && (await verifyPassword(user.passwordHash, password))) return user;
+  const user = await findUser(executor, identifier);
+  const isPasswordCorrect = user && (await verifyPassword(user.passwordHash, password));
+  if (isPasswordCorrect && !user.deactivatedAt) return user;
 
   // Takes as long as a verification, so the response time does not reveal which accounts exist.
   if (!user) await hashPassword(password);

@@ -41,12 +41,14 @@ export async function refreshSession(executor: Executor, refreshToken: string): 
 }
 
 /** Ends the session of `refreshToken`, if there is one, and closes its sockets. */
-export async function revokeSession(executor: Executor, refreshToken: string): Promise<void> {
-  const [session] = await executor
-    .delete(sessions)
-    .where(hasRefreshToken(refreshToken))
-    .returning({ id: sessions.id });
-  if (session) await disconnectRoom(executor, getSessionRoom(session.id));
+export function revokeSession(executor: Executor, refreshToken: string): Promise<void> {
+  return executor.transaction(async (transaction) => {
+    const [session] = await transaction
+      .delete(sessions)
+      .where(hasRefreshToken(refreshToken))
+      .returning({ id: sessions.id });
+    if (session) await disconnectRoom(transaction, getSessionRoom(session.id));
+  });
 }
 
 /** Ends a user's sessions and unfinished sign-ins, and closes their sockets on every process. */

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { createPageSchema } from "../../http/pagination.js";
 import { idParamsSchema, timestampSchema, uuidSchema } from "../../http/validation.js";
+import { LIMITS } from "../../limits.js";
 import { commentHtmlSchema } from "../../rich-text/schemas.js";
 import { attachmentSchema } from "../attachments/attachments.schemas.js";
 
-const MAX_ATTACHMENT_COUNT = 50;
 const EMOJI_PATTERN = new RegExp("^\\p{RGI_Emoji}$", "v");
 const EMOJI_VARIATION_SELECTOR = "\uFE0F";
 
@@ -34,7 +34,7 @@ export type CommentPage = z.infer<typeof commentPageSchema>;
 
 const contentShape = {
   bodyHtml: commentHtmlSchema,
-  attachmentIds: z.array(uuidSchema).max(MAX_ATTACHMENT_COUNT).optional(),
+  attachmentIds: z.array(uuidSchema).max(LIMITS.attachmentsPerComment).optional(),
 };
 
 export const newCommentSchema = z

@@ -1,11 +1,9 @@
 import { z } from "zod";
 import { priorityEnum } from "../../database/schema/index.js";
 import { dateSchema, textSchema, timestampSchema, uuidSchema } from "../../http/validation.js";
-import { LIMITS } from "../../limits.js";
+import { LIMITS, MAX_LABELS_PER_ISSUE } from "../../limits.js";
 import { descriptionHtmlSchema } from "../../rich-text/schemas.js";
 import { attachmentSchema } from "../attachments/attachments.schemas.js";
-
-const MAX_LABEL_COUNT = 200;
 
 export const prioritySchema = z.enum(priorityEnum.enumValues).meta({ id: "Priority" });
 
@@ -78,7 +76,7 @@ const editableFieldsSchema = z.object({
   // Sorted like the stored ids, so that equal sets are equal arrays.
   labelIds: z
     .array(uuidSchema)
-    .max(MAX_LABEL_COUNT)
+    .max(MAX_LABELS_PER_ISSUE)
     .overwrite((ids) => [...new Set(ids)].sort())
     .optional(),
 });

@@ -15,7 +15,6 @@ import { listIssueActivities } from "../notifications/issue-activities.js";
 import { assertProjectMember } from "../projects/membership.js";
 import { isAccessibleIssue } from "./issue-access.js";
 import { getIssue } from "./issue-detail.service.js";
-import { issueSummaryFields } from "./issue-fields.js";
 import { assertNoParentCycle, assertValidReferences } from "./issue-references.js";
 import type { Issue, IssuePatch, NewIssue } from "./issues.schemas.js";
 import { addWatchers } from "./watches.service.js";
@@ -24,11 +23,7 @@ import { addWatchers } from "./watches.service.js";
 const NEXT_UPDATED_AT = sql`greatest(clock_timestamp(), ${issues.updatedAt} + interval '1 millisecond')`;
 
 const lockIssue = definePreparedQuery("lock_issue", (executor) =>
-  executor
-    .select({ ...issueSummaryFields, descriptionHtml: issues.descriptionHtml })
-    .from(issues)
-    .where(isAccessibleIssue)
-    .for("no key update"),
+  executor.select().from(issues).where(isAccessibleIssue).for("no key update"),
 );
 
 export async function createIssue(
@@ -69,7 +64,9 @@ export async function updateIssue(
       projectIds: caller.projectIds,
     });
     if (!issue) throw createNotFoundError("issueId", issueId);
-    const changes = getChanges(issue, patch);
+    // A subquery of the locking query would miss the changes of the writer that it waited for.
+    const labelIds = patch.labelIds && (await listLabelIds(transaction, issueId));
+    const changes = getChanges({ ...issue, labelIds }, patch);
     if (Object.keys(changes).length === 0) return;
     await assertValidReferences(transaction, { ...issue, ...changes }, changes);
     if (changes.parentId) await assertNoParentCycle(transaction, issue, changes.parentId);
@@ -150,6 +147,15 @@ async function writeChanges(
     await transaction.delete(issueLabels).where(eq(issueLabels.issueId, issueId));
     await addLabels(transaction, issueId, labelIds);
   }
+}
+
+async function listLabelIds(executor: Executor, issueId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ labelId: issueLabels.labelId })
+    .from(issueLabels)
+    .where(eq(issueLabels.issueId, issueId))
+    .orderBy(issueLabels.labelId);
+  return rows.map(({ labelId }) => labelId);
 }
 
 async function addLabels(

@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Executor } from "../../database/client.js";
 import { definePreparedQuery, getFirstRow } from "../../database/queries.js";
 import { columns } from "../../database/schema/index.js";
+import { getUser } from "../users/users.service.js";
 import type { Activity } from "./create-notifications.js";
 
 /** The fields whose change notifies. A field that did not change is undefined. */
@@ -23,7 +24,13 @@ export async function listIssueActivities(
   { assigneeId, columnId, dueDate }: IssueChanges,
 ): Promise<Activity[]> {
   const activities: Activity[] = [];
-  if (assigneeId) activities.push({ event: "assigned", recipientIds: [assigneeId] });
+  if (assigneeId) {
+    const { displayName } = await getUser(executor, assigneeId);
+    activities.push(
+      { event: "assigned", recipientIds: [assigneeId] },
+      { event: "assigned", detail: displayName },
+    );
+  }
   if (columnId) {
     const column = getFirstRow(await selectColumnName(executor).execute({ columnId }));
     activities.push({ event: "status_changed", detail: column.name });

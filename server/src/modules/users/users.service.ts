@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, or } from "drizzle-orm";
 import type { Executor } from "../../database/client.js";
 import { getFirstRow } from "../../database/queries.js";
 import { users } from "../../database/schema/index.js";
@@ -15,6 +15,16 @@ export const userSummaryFields = {
 /** The form in which usernames and emails are stored and compared. */
 export function normalizeIdentifier(identifier: string): string {
   return identifier.trim().normalize("NFC").toLowerCase();
+}
+
+/** Also finds a deactivated user. */
+export async function findUser(executor: Executor, usernameOrEmail: string) {
+  const identifier = normalizeIdentifier(usernameOrEmail);
+  const [user] = await executor
+    .select()
+    .from(users)
+    .where(or(eq(users.username, identifier), eq(users.email, identifier)));
+  return user;
 }
 
 export async function getUser(executor: Executor, userId: string): Promise<User> {
