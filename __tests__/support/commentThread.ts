@@ -38,11 +38,16 @@ function addCommentRoutes(server, data) {
     const emoji = decodeURIComponent(params.emoji);
     const comment = findComment(params.id);
     const reactions = comment.reactions.filter((reaction) => reaction.emoji !== emoji);
-    return Object.assign(comment, { reactions: userIds ? [...reactions, { emoji, userIds }] : reactions });
+    return Object.assign(comment, {
+      reactions: userIds ? [...reactions, { emoji, userIds }] : reactions,
+    });
   }
 
   server.on("POST /issues/:id/comments", storeComment);
-  server.on("GET /comments/:id", ({ params }) => findComment(params.id) ?? httpError(404, "not_found"));
+  server.on(
+    "GET /comments/:id",
+    ({ params }) => findComment(params.id) ?? httpError(404, "not_found"),
+  );
   server.on("PATCH /comments/:id", ({ params, body: { bodyHtml } }) =>
     Object.assign(findComment(params.id), { bodyHtml, editedAt: new Date().toISOString() }),
   );
@@ -81,7 +86,6 @@ export async function renderThread(comments = []) {
 export const getComposer = () => screen.getByLabelText("Comment");
 
 export function typeText(text) {
-  fireEvent(getComposer(), "focus");
   fireEvent.changeText(getComposer(), text);
 }
 

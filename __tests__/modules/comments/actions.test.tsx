@@ -16,7 +16,8 @@ import { advanceTime } from "../../support/renderApp";
 const ADD_REACTION_ROUTE = "PUT /comments/:id/reactions/:emoji";
 
 const createOwnComment = () => createComment(1, { authorId: maya.id });
-const createReactedComment = (userIds) => createComment(1, { reactions: [{ emoji: "👀", userIds }] });
+const createReactedComment = (userIds) =>
+  createComment(1, { reactions: [{ emoji: "👀", userIds }] });
 
 describe("reactions", () => {
   it("counts and marks my reaction before the server replies", async () => {

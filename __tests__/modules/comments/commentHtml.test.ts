@@ -5,11 +5,14 @@ import { parseCommentBody, serializeCommentBody } from "@/modules/comments/comme
 import { bodyArbitrary, createBody, PROPERTY_OPTIONS } from "../../support/commentBodies";
 
 const serializeText = (text) => serializeCommentBody({ text, mentions: [] });
-const findHrefs = (text) => [...serializeText(text).matchAll(/href="(.*?)"/g)].map(([, href]) => href);
+const findHrefs = (text) =>
+  [...serializeText(text).matchAll(/href="(.*?)"/g)].map(([, href]) => href);
 
 describe("serializeCommentBody", () => {
   it("escapes markup", () => {
-    expect(serializeText("<b>x</b> & <script>")).toBe("<p>&lt;b&gt;x&lt;/b&gt; &amp; &lt;script&gt;</p>");
+    expect(serializeText("<b>x</b> & <script>")).toBe(
+      "<p>&lt;b&gt;x&lt;/b&gt; &amp; &lt;script&gt;</p>",
+    );
   });
 
   it("writes a line break for a newline and a paragraph for a blank line", () => {
@@ -27,14 +30,19 @@ describe("serializeCommentBody", () => {
   it("writes a mention with its user id after trimming the text before it", () => {
     const body = createBody(["\n ", { userId: "u1", label: "@Pat O'Brien" }, " hi "]);
 
-    expect(serializeCommentBody(body)).toBe(`<p><span data-mention-id="u1">@Pat O'Brien</span> hi</p>`);
+    expect(serializeCommentBody(body)).toBe(
+      `<p><span data-mention-id="u1">@Pat O'Brien</span> hi</p>`,
+    );
   });
 
   it.each([
     ["See https://example.com/a.", ["https://example.com/a"]],
     ["(https://example.com/a)", ["https://example.com/a"]],
     ["https://example.com/Bug_(software)!", ["https://example.com/Bug_(software)"]],
-    ["Www.example.com, http://localhost:3000", ["https://Www.example.com", "http://localhost:3000"]],
+    [
+      "Www.example.com, http://localhost:3000",
+      ["https://Www.example.com", "http://localhost:3000"],
+    ],
     ["https://example.com/?a=1&b=2", ["https://example.com/?a=1&amp;b=2"]],
     ["見てhttps://example.com/a。次に", ["https://example.com/a"]],
     ["pat@www.example.com", []],
@@ -45,7 +53,8 @@ describe("serializeCommentBody", () => {
   });
 
   it("writes only the tags that the server allows, for any text", () => {
-    const allowedTagPattern = /<\/?p>|<br>|<a href="[^"<>]*">|<\/a>|<span data-mention-id="[\w-]+">|<\/span>/g;
+    const allowedTagPattern =
+      /<\/?p>|<br>|<a href="[^"<>]*">|<\/a>|<span data-mention-id="[\w-]+">|<\/span>/g;
     fc.assert(
       fc.property(bodyArbitrary, (body) => {
         expect(serializeCommentBody(body).replace(allowedTagPattern, "")).not.toMatch(/[<>]/);

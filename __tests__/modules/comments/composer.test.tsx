@@ -170,7 +170,10 @@ describe("a failed send", () => {
     await pressButton("Retry sending");
 
     const [firstBody, secondBody] = listSentBodies(device.server);
-    expect(firstBody).toMatchObject({ bodyHtml: "<p>Trace attached</p>", attachmentIds: ["trace"] });
+    expect(firstBody).toMatchObject({
+      bodyHtml: "<p>Trace attached</p>",
+      attachmentIds: ["trace"],
+    });
     expect(secondBody).toEqual(firstBody);
   });
 
@@ -212,7 +215,9 @@ describe("mentions", () => {
 
   it("keeps a mention's user id through an edit", async () => {
     const mention = `<span data-mention-id="${dev.id}">@Dev Kapoor</span>`;
-    const { data } = await renderThread([createComment(1, { authorId: maya.id, bodyHtml: `<p>${mention} hi</p>` })]);
+    const { data } = await renderThread([
+      createComment(1, { authorId: maya.id, bodyHtml: `<p>${mention} hi</p>` }),
+    ]);
 
     await chooseAction("@Dev Kapoor", "Edit");
     typeText("Oh, @Dev Kapoor hi");

@@ -64,14 +64,19 @@ describe("applyTextChange", () => {
   it("never attaches a user to other text, whatever the edit and the reported selection", () => {
     const editArbitrary = fc.tuple(fc.nat(60), fc.nat(20), textArbitrary, fc.nat(80));
     fc.assert(
-      fc.property(bodyArbitrary, editArbitrary, (body, [start, length, replacement, selectionEnd]) => {
-        const nextText = body.text.slice(0, start) + replacement + body.text.slice(start + length);
+      fc.property(
+        bodyArbitrary,
+        editArbitrary,
+        (body, [start, length, replacement, selectionEnd]) => {
+          const nextText =
+            body.text.slice(0, start) + replacement + body.text.slice(start + length);
 
-        const { body: nextBody } = applyTextChange(body, nextText, selectionEnd);
+          const { body: nextBody } = applyTextChange(body, nextText, selectionEnd);
 
-        expect(nextBody.text).toBe(nextText);
-        expect(listMentions(body)).toEqual(expect.arrayContaining(listMentions(nextBody)));
-      }),
+          expect(nextBody.text).toBe(nextText);
+          expect(listMentions(body)).toEqual(expect.arrayContaining(listMentions(nextBody)));
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });
@@ -101,9 +106,16 @@ describe("insertMention", () => {
   it("replaces the query in the middle of a text and puts the caret after one space", () => {
     const body = createBody(["Hi @pa and ", secondPat]);
 
-    const change = insertMention(body, findMentionQuery(body, 6), createMember("Pat O'Brien", "pat-1"));
+    const change = insertMention(
+      body,
+      findMentionQuery(body, 6),
+      createMember("Pat O'Brien", "pat-1"),
+    );
 
-    expect(change).toEqual({ body: createBody(["Hi ", firstPat, " and ", secondPat]), caretIndex: 16 });
+    expect(change).toEqual({
+      body: createBody(["Hi ", firstPat, " and ", secondPat]),
+      caretIndex: 16,
+    });
   });
 });
 
@@ -125,6 +137,8 @@ describe("findMatchingMembers", () => {
     ["aik", ["aiko"]],
     ["priya shah is", []],
   ])("ranks the members for %s", (term, expectedUsernames) => {
-    expect(findMatchingMembers(members, term).map(({ username }) => username)).toEqual(expectedUsernames);
+    expect(findMatchingMembers(members, term).map(({ username }) => username)).toEqual(
+      expectedUsernames,
+    );
   });
 });

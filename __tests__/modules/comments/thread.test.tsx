@@ -31,9 +31,17 @@ describe("createThreadItems", () => {
       .map(({ type, comment, isReply }) => `${isReply ? "reply" : type} ${comment.id}`);
 
   it("puts a late reply under its parent", () => {
-    const comments = [createComment(1), createComment(2), createComment(3, { parentCommentId: "comment-1" })];
+    const comments = [
+      createComment(1),
+      createComment(2),
+      createComment(3, { parentCommentId: "comment-1" }),
+    ];
 
-    expect(describeItems(comments)).toEqual(["comment comment-1", "reply comment-3", "comment comment-2"]);
+    expect(describeItems(comments)).toEqual([
+      "comment comment-1",
+      "reply comment-3",
+      "comment comment-2",
+    ]);
   });
 
   it("drops a placeholder with its last reply", () => {
@@ -43,7 +51,9 @@ describe("createThreadItems", () => {
   });
 
   it("shows a reply whose parent has not arrived", () => {
-    expect(describeItems([createComment(2, { parentCommentId: "comment-1" })])).toEqual(["comment comment-2"]);
+    expect(describeItems([createComment(2, { parentCommentId: "comment-1" })])).toEqual([
+      "comment comment-2",
+    ]);
   });
 });
 
@@ -134,7 +144,9 @@ describe("live updates", () => {
 
   it("replaces an edited comment and marks it", async () => {
     const device = await renderThread([createComment(1)]);
-    device.data.comments = [createComment(1, { bodyHtml: "<p>Fixed</p>", editedAt: "2026-01-03T00:00:00.000Z" })];
+    device.data.comments = [
+      createComment(1, { bodyHtml: "<p>Fixed</p>", editedAt: "2026-01-03T00:00:00.000Z" }),
+    ];
 
     await emitCommentEvent(device, "comment:updated", "comment-1");
 
