@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
+import { PREFETCH_IDLE_DELAY_MS } from "@/store/offline/prefetch.listeners";
+
 import { createAttachment, createIssue, dev, maya } from "./factories";
 import { httpError } from "./mockServer";
 import { advanceTime, createTestDevice, launchApp } from "./renderApp";
@@ -75,6 +77,8 @@ export function openIssue(issueKey = "OPS-1") {
 
 export async function launchThread(device) {
   await launchApp(device);
+  // The background prefetch would otherwise refetch the comments in the middle of a test.
+  await advanceTime(PREFETCH_IDLE_DELAY_MS);
   await openIssue();
   return device;
 }

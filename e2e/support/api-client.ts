@@ -9,7 +9,7 @@ import { createSession, type Login } from "./session";
 
 export type ApiClient = Awaited<ReturnType<typeof createApiClient>>;
 
-export type UploadFile = { name: string; mimeType: string; buffer: Buffer };
+type UploadFile = { name: string; mimeType: string; buffer: Buffer };
 
 /** Calls the server directly as login, so it keeps working while a device is offline. */
 export async function createApiClient(request: APIRequestContext, apiUrl: string, login: Login) {

@@ -4,7 +4,8 @@ import { expect, type Page } from "@playwright/test";
 
 import type { Comment, NewComment } from "@/api/generated";
 
-import type { ApiClient, UploadFile } from "./api-client";
+import type { ApiClient } from "./api-client";
+import { attachFiles, type TestFile } from "./attachments";
 
 export function getComposer(page: Page) {
   return page.getByRole("textbox", { name: "Comment", exact: true });
@@ -23,11 +24,8 @@ export async function sendComment(page: Page, text: string): Promise<void> {
   await getSendButton(page).tap();
 }
 
-export async function attachFiles(page: Page, files: UploadFile[]): Promise<void> {
-  await page.getByRole("button", { name: "Attach to comment" }).tap();
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose file" }).tap();
-  await (await fileChooser).setFiles(files);
+export function attachToComment(page: Page, files: TestFile[]): Promise<void> {
+  return attachFiles(page, "Attach to comment", "Choose file", files);
 }
 
 export async function openCommentActions(page: Page, text: string): Promise<void> {

@@ -175,10 +175,10 @@ describe("live updates", () => {
     expect(screen.getByText("Comment 1")).toBeOnTheScreen();
   });
 
-  it("fetches nothing for an issue that has not been opened", async () => {
+  it("fetches nothing for an issue whose comments are not loaded", async () => {
     const device = await renderThread();
 
-    await emitCommentEvent(device, "comment:created", "comment-9", "issue-2");
+    await emitCommentEvent(device, "comment:created", "comment-9", "issue-9");
 
     expect(device.server.getRequests("GET /comments/:id")).toEqual([]);
   });
