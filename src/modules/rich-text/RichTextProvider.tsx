@@ -1,6 +1,7 @@
 import {
   RenderHTMLConfigProvider,
   TRenderEngineProvider,
+  type ListElementConfig,
   type RenderHTMLConfig,
 } from "@native-html/render";
 import { useMemo, type ReactNode } from "react";
@@ -12,7 +13,10 @@ import { createEngineConfig } from "./engineConfig";
 import { ImageRenderer } from "./ImageRenderer";
 import { LinkRenderer } from "./LinkRenderer";
 
-const LIST_PROPS = { markerBoxStyle: { minWidth: 22, paddingRight: 6 } };
+const LIST_PROPS: Partial<ListElementConfig> = {
+  markerBoxStyle: { minWidth: 22, paddingRight: 4 },
+  markerTextStyle: { fontVariant: ["tabular-nums"] },
+};
 
 const RENDER_CONFIG: RenderHTMLConfig = {
   renderers: { a: LinkRenderer, img: ImageRenderer },

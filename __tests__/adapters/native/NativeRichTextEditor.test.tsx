@@ -1,0 +1,49 @@
+import { RichText } from "@10play/tentap-editor";
+import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import { pressByRole } from "../../support/issueList";
+import { loadEditorPage, openIssueWith } from "../../support/media";
+
+async function openEditor() {
+  await openIssueWith();
+  await pressByRole("Add description");
+  return (await loadEditorPage()).webView;
+}
+
+it("leaves tentap's bridge connected", async () => {
+  const webView = await openEditor();
+
+  await pressByRole("Bold");
+
+  expect(webView.postMessage).toHaveBeenCalledWith(expect.stringContaining("toggle-bold"));
+});
+
+it("has tentap avoid the keyboard on Android, and leaves that to the screen on iOS", async () => {
+  await openEditor();
+
+  expect(screen.UNSAFE_getByType(RichText).props.editor.avoidIosKeyboard).toBe(
+    Platform.OS === "android",
+  );
+});
+
+it("turns off base64 images", async () => {
+  const { props } = await openEditor();
+
+  expect(props.injectedJavaScriptBeforeContentLoaded).toContain('"allowBase64":false');
+});
+
+it("admits images from the server only", async () => {
+  const { props } = await openEditor();
+
+  expect(props.source.html.slice(0, 200)).toContain('content="img-src https://tessera.test"');
+});
+
+it.each([
+  ["about:blank", true],
+  ["https://example.com", false],
+])("answers a navigation to %s with %s", async (url, isExpected) => {
+  const { props } = await openEditor();
+
+  expect(props.onShouldStartLoadWithRequest({ url })).toBe(isExpected);
+});
