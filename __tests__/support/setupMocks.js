@@ -107,3 +107,6 @@ jest.mock("react-native-image-picker", () => ({
 }));
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+// The preset's image loader lacks this method, which react-native-image-viewing calls.
+jest.spyOn(require("react-native").Image, "getSizeWithHeaders").mockImplementation();
