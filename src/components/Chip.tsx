@@ -1,5 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { getHitSlop } from "@/styles/metrics";
 import { useColors } from "@/styles/theme";
@@ -22,6 +23,7 @@ type ChipProps = {
   isPlaceholder?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 };
 
 export function Chip({
@@ -35,6 +37,7 @@ export function Chip({
   isPlaceholder,
   isDisabled,
   accessibilityLabel,
+  style,
 }: ChipProps) {
   const styles = useStyles();
   const colors = useColors();
@@ -53,6 +56,7 @@ export function Chip({
         styles.chip,
         isTinted && { backgroundColor: colors[background], borderColor: colors[background] },
         isDisabled && styles.disabled,
+        style,
       ]}
     >
       {leading}
