@@ -70,8 +70,8 @@ export function ColumnPage({
     return (
       <RefreshableEmptyState
         icon={Inbox}
-        title={`Nothing in ${column.name}`}
-        message="Move an issue here from its status, or start a new one."
+        title="No issues in this column"
+        message="Hold a card in another column to move it here."
         action={{ label: "Create an issue", onPress: onCreateIssue }}
       />
     );

@@ -11,8 +11,7 @@ export const useStyles = createThemedStyles((colors) => ({
     textAlign: "center",
   },
   invalid: { color: colors.danger },
-  caption: { minHeight: 20, flexDirection: "row", justifyContent: "center" },
-  // The negative margin lets the five presets share one line at a width of 320.
+  caption: { minHeight: 20, alignItems: "center" },
   presets: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -20,6 +19,6 @@ export const useStyles = createThemedStyles((colors) => ({
     columnGap: 6,
     rowGap: 10,
     marginTop: 12,
-    marginHorizontal: -14,
   },
+  preset: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 6 },
 }));

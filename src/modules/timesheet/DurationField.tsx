@@ -18,12 +18,19 @@ const KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "visib
 type DurationFieldProps = {
   value: string;
   error: string | undefined;
+  hasAutoFocus: boolean;
   isDisabled: boolean;
   onChange: (text: string) => void;
 };
 
 /** The duration as typed, how it is understood, and presets. */
-export function DurationField({ value, error, isDisabled, onChange }: DurationFieldProps) {
+export function DurationField({
+  value,
+  error,
+  hasAutoFocus,
+  isDisabled,
+  onChange,
+}: DurationFieldProps) {
   const styles = useStyles();
   const playHaptic = useHaptics();
   const { minutes } = parseDuration(value);
@@ -39,6 +46,7 @@ export function DurationField({ value, error, isDisabled, onChange }: DurationFi
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus={hasAutoFocus}
         selectTextOnFocus
         readOnly={isDisabled}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -62,6 +70,7 @@ export function DurationField({ value, error, isDisabled, onChange }: DurationFi
             accessibilityLabel={describeDuration(presetMinutes)}
             isSelected={presetMinutes === minutes}
             isDisabled={isDisabled}
+            style={styles.preset}
             onPress={() => {
               playHaptic("selection");
               onChange(formatDuration(presetMinutes));

@@ -76,7 +76,7 @@ export function EntryList({ week, chart, onEdit, onDelete }: EntryListProps) {
         <RefreshableEmptyState
           icon={Clock}
           title="No time logged this week"
-          message="Choose a day above, then add an entry."
+          message="Choose a day and add an entry."
         />
       </>
     );

@@ -89,6 +89,7 @@ export function EntrySheet({ target, chartProjects, onSaved, onDelete, onClose }
           <DurationField
             value={duration}
             error={errors.duration?.message}
+            hasAutoFocus={!storedEntry}
             isDisabled={isSubmitting}
             onChange={(text) => changeField("duration", text)}
           />
@@ -115,7 +116,10 @@ export function EntrySheet({ target, chartProjects, onSaved, onDelete, onClose }
             placeholder="Note (optional)"
             maxLength={LIMITS.noteLength}
             readOnly={isSubmitting}
+            multiline
+            submitBehavior="blurAndSubmit"
             returnKeyType="done"
+            style={styles.note}
           />
         </View>
       </Sheet>

@@ -1,5 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
@@ -8,6 +9,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useHaptics } from "@/hooks/useHaptics";
 import { useToday } from "@/hooks/useToday";
+import { useColors } from "@/styles/theme";
 import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 import { addCalendarDays, getWeekStart } from "@/utils/dates";
 
@@ -22,7 +24,11 @@ type TimesheetHeaderProps = {
   onSelectDate: (date: string) => void;
 };
 
-const COMPACT_TEXT = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE, numberOfLines: 1 };
+const COMPACT_TEXT = {
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+};
 
 export function TimesheetHeader({
   selectedDate,
@@ -30,6 +36,7 @@ export function TimesheetHeader({
   onSelectDate,
 }: TimesheetHeaderProps) {
   const styles = useStyles();
+  const colors = useColors();
   const today = useToday();
   const playHaptic = useHaptics();
   const isInThisWeek = (date: string) => getWeekStart(date) === getWeekStart(today);
@@ -61,32 +68,29 @@ export function TimesheetHeader({
           variant="header"
           onPress={() => showWeekOf(addCalendarDays(selectedDate, -DAYS_PER_WEEK))}
         />
-        <View style={styles.week}>
-          <Text
-            {...COMPACT_TEXT}
-            variant="bodyStrong"
-            color="onHeader"
-            aria-live="polite"
-            adjustsFontSizeToFit
-            style={styles.weekName}
+        {isThisWeek ? (
+          <View style={styles.week}>
+            <Text {...COMPACT_TEXT} variant="bodyStrong" color="onHeader">
+              This week<Text {...COMPACT_TEXT} color="onHeaderMuted">{` · ${weekRange}`}</Text>
+            </Text>
+          </View>
+        ) : (
+          <Touchable
+            aria-label={`${weekRange}. Back to this week`}
+            onPress={() => showWeekOf(today)}
+            style={styles.week}
           >
-            {isThisWeek ? "This week" : weekRange}
-            {isThisWeek && <Text {...COMPACT_TEXT} color="onHeaderMuted">{` · ${weekRange}`}</Text>}
-          </Text>
-          {!isThisWeek && (
-            <Touchable
-              aria-label="Back to this week"
-              onPress={() => showWeekOf(today)}
-              style={styles.todayTarget}
-            >
-              <View style={styles.todayPill}>
-                <Text {...COMPACT_TEXT} variant="pill" color="onHeaderActive">
-                  Today
-                </Text>
-              </View>
-            </Touchable>
-          )}
-        </View>
+            <Text {...COMPACT_TEXT} variant="bodyStrong" color="onHeader">
+              {weekRange}
+            </Text>
+            <View style={styles.backHint}>
+              <Undo2 size={12} color={colors.onHeaderMuted} />
+              <Text {...COMPACT_TEXT} variant="pillMedium" color="onHeaderMuted">
+                Back to this week
+              </Text>
+            </View>
+          </Touchable>
+        )}
         <IconButton
           icon={ChevronRight}
           label="Next week"
