@@ -5,6 +5,7 @@ import { sortIssues } from "@/utils/issueSort";
 
 import { httpError } from "./mockServer";
 import { addNotificationRoutes } from "./notificationRoutes";
+import { addTimeEntryRoutes } from "./timeEntryRoutes";
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -25,6 +26,7 @@ export function addDefaultRoutes(server, data) {
   server.on("POST /auth/logout", () => undefined);
   server.on("GET /projects", () => ({ items: data.projects }));
   addNotificationRoutes(server, data);
+  addTimeEntryRoutes(server, data);
 
   server.on("GET /issues", ({ query }) => {
     const issues = sortIssues(filterIssues(query).map(toIssueSummary), query.sort ?? "created");

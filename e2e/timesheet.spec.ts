@@ -1,0 +1,58 @@
+import type { Page } from "@playwright/test";
+
+import { DEMO_LOGINS } from "../dev/sample-data/logins";
+import { expect, test } from "./support/fixtures";
+import { swipe } from "./support/gestures";
+import { signIn } from "./support/session";
+
+async function openTimesheet(page: Page) {
+  await page.getByRole("tab", { name: "Timesheet" }).tap();
+}
+
+async function submitEntry(page: Page, duration: string, projectName: string) {
+  await page.getByRole("button", { name: "Add entry" }).tap();
+  await page.getByRole("textbox", { name: "Duration" }).fill(duration);
+  await page.getByRole("button", { name: /^Project,/ }).tap();
+  await page.getByRole("radio", { name: projectName }).tap();
+  await page.getByRole("button", { name: "Save" }).tap();
+}
+
+test("acceptance check 10: 90 minutes show as 1:30, and 23 hours more are rejected", async ({
+  page,
+}) => {
+  await signIn(page, DEMO_LOGINS.sam);
+  await openTimesheet(page);
+  await expect(page.getByText("No time logged this week")).toBeVisible();
+  const tuesday = page.getByRole("radio", { name: /^Tuesday/ });
+
+  await tuesday.tap();
+  await submitEntry(page, "90m", "Operations");
+  await expect(tuesday).toContainText("1:30");
+  await expect(page.getByLabel(/^Operations total/)).toContainText("1:30");
+
+  await submitEntry(page, "23 h", "Operations");
+  await expect(page.getByRole("alert")).toContainText("Only 22:30 is left on Tue");
+  await expect(page.getByRole("textbox", { name: "Duration" })).toHaveValue("23 h");
+
+  await page.reload();
+  await openTimesheet(page);
+  await expect(page.getByLabel(/^Total/)).toHaveText("Total1:30");
+});
+
+test("a swipe deletes an entry, and Undo stores it again", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.sam);
+  await openTimesheet(page);
+  await submitEntry(page, "2:15", "Website");
+  const entry = page.getByRole("button", { name: "Website, 2 hours 15 minutes" });
+
+  await swipe(entry, "left");
+  await page.getByRole("button", { name: "Delete" }).tap();
+  await expect(entry).toBeHidden();
+  const creation = page.waitForResponse((response) => response.status() === 201);
+  await page.getByRole("button", { name: "Undo" }).tap();
+  await creation;
+
+  await page.reload();
+  await openTimesheet(page);
+  await expect(entry).toBeVisible();
+});
