@@ -89,7 +89,7 @@ test("offline", async ({ page, network }) => {
   await captureScreen(page, "issue-detail-offline");
 
   await page.goto("/issues/OPS-18");
-  await expect(page.getByText("The rest isn’t on your phone yet")).toBeVisible();
+  await expect(page.getByText("Details aren’t available offline")).toBeVisible();
   await captureScreen(page, "issue-detail-offline-row");
 
   await page.goto("/issues/OPS-44");
@@ -109,7 +109,7 @@ test("loading, failed and gone", async ({ page }) => {
   await captureScreen(page, "issue-detail-loading");
 
   await page.goto("/issues/OPS-42");
-  await expect(page.getByText("Couldn’t load the rest of this issue")).toBeVisible();
+  await expect(page.getByText("Couldn’t load the details")).toBeVisible();
   await captureScreen(page, "issue-detail-failed");
 
   await page.goto("/issues/OPS-999");

@@ -46,7 +46,7 @@ describe("loading", () => {
     await advanceTime(10_000);
 
     server.on("GET /issues/:id", () => data.issues[0]);
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(screen.getByRole("heading", { name: "Sub-issues" })).toBeOnTheScreen();
   });

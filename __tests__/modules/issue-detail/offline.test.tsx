@@ -72,7 +72,7 @@ test("an issue that is only in a list shows its row and explains the rest", asyn
   await advanceTime();
 
   expect(getButton("Title: Issue 1")).toBeOnTheScreen();
-  expect(screen.getByText("The rest isn’t on your phone yet")).toBeOnTheScreen();
+  expect(screen.getByText("Details aren’t available offline")).toBeOnTheScreen();
 });
 
 describe("prefetch", () => {

@@ -140,7 +140,7 @@ describe("states", () => {
 
     await pressButton("New issue");
 
-    expect(screen.getByText("You aren’t in any project yet")).toBeOnTheScreen();
+    expect(screen.getByText("No projects yet")).toBeOnTheScreen();
     expect(queryButton("Create")).toBeNull();
   });
 

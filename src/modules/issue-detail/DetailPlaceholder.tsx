@@ -22,9 +22,8 @@ export function DetailPlaceholder({ error, isFetching }: DetailPlaceholderProps)
   return isOffline ? (
     <Banner
       variant="card"
-      tone="neutral"
       icon={CloudOff}
-      title="The rest isn’t on your phone yet"
+      title="Details aren’t available offline"
       message="The description, files and links load once you’re back online."
       style={styles.banner}
     />
@@ -33,9 +32,9 @@ export function DetailPlaceholder({ error, isFetching }: DetailPlaceholderProps)
       variant="card"
       tone="danger"
       icon={TriangleAlert}
-      title="Couldn’t load the rest of this issue"
+      title="Couldn’t load the details"
       message={describeError(error)}
-      action={{ label: "Try again", onPress: () => dispatch(refetchActiveQueries()) }}
+      action={{ label: "Retry", onPress: () => dispatch(refetchActiveQueries()) }}
       style={styles.banner}
     />
   );

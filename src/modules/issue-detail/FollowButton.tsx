@@ -1,5 +1,6 @@
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import type { Issue } from "@/api/generated";
 import { SMALL_BUTTON_HEIGHT } from "@/components/Button.styles";
@@ -16,6 +17,9 @@ import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 import { useStyles } from "./FollowButton.styles";
 import { useOptimisticDetail } from "./useOptimisticDetail";
 
+/** On a narrower screen the label would truncate the issue's key. */
+const MIN_LABELLED_SCREEN_WIDTH = 360;
+
 type FollowButtonProps = { issue: Issue };
 
 export function FollowButton({ issue }: FollowButtonProps) {
@@ -24,6 +28,7 @@ export function FollowButton({ issue }: FollowButtonProps) {
   const playHaptic = useHaptics();
   const isOffline = useAppSelector(selectIsOffline);
   const [isWatching, applyChange] = useOptimisticDetail(issue.key, issue.isWatching);
+  const hasLabel = useSafeAreaFrame().width >= MIN_LABELLED_SCREEN_WIDTH;
   const Icon = isWatching ? BellRing : Bell;
   const color = isWatching ? "primary" : "text";
 
@@ -43,9 +48,11 @@ export function FollowButton({ issue }: FollowButtonProps) {
       style={[styles.button, isWatching && styles.watching, isOffline && styles.disabled]}
     >
       <Icon size={16} color={colors[color]} />
-      <Text variant="chipStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {isWatching ? "Following" : "Follow"}
-      </Text>
+      {hasLabel && (
+        <Text variant="chipStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {isWatching ? "Following" : "Follow"}
+        </Text>
+      )}
     </Touchable>
   );
 }

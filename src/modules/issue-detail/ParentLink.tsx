@@ -25,11 +25,11 @@ export function ParentLink({ parentId }: ParentLinkProps) {
       style={styles.link}
     >
       <CornerLeftUp size={15} color={colors.primary} />
-      <Text variant="metadataStrong" color="primary">
-        {parent?.key ?? "Parent issue"}
-      </Text>
       <Text variant="metadata" color="textSecondary" numberOfLines={1} style={styles.title}>
-        {parent?.title}
+        <Text variant="metadataStrong" color="primary">
+          {parent?.key ?? "Parent issue"}
+        </Text>
+        {parent && ` · ${parent.title}`}
       </Text>
     </Touchable>
   );

@@ -3,6 +3,6 @@ import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
   section: { paddingHorizontal: 16 },
-  header: { paddingHorizontal: 0, paddingTop: 18, paddingBottom: 8 },
+  header: { paddingHorizontal: 0 },
   card: { borderRadius: radii.field },
 }));

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { SectionHeader } from "@/components/SectionHeader";
+import { Text } from "@/components/Text";
 import { selectIsOffline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
 
@@ -11,6 +12,7 @@ import { useStyles } from "./RelatedIssueSection.styles";
 type RelatedIssueSectionProps = {
   title: string;
   count?: string;
+  emptyMessage: string;
   addLabel: string;
   onAdd: () => void;
   children: ReactElement[];
@@ -19,6 +21,7 @@ type RelatedIssueSectionProps = {
 export function RelatedIssueSection({
   title,
   count,
+  emptyMessage,
   addLabel,
   onAdd,
   children,
@@ -39,7 +42,11 @@ export function RelatedIssueSection({
         }}
         style={styles.header}
       />
-      {children.length > 0 && <Card style={styles.card}>{children}</Card>}
+      {children.length > 0 ? (
+        <Card style={styles.card}>{children}</Card>
+      ) : (
+        <Text color="textSecondary">{emptyMessage}</Text>
+      )}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import FolderX from "lucide-react-native/icons/folder-x";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -13,8 +15,6 @@ import { selectCatalog, selectProjectsQuery } from "@/store/catalog.selectors";
 import { selectIsOffline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
 import { isValidTitle } from "@/utils/issueTitle";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NewIssueBanner } from "./NewIssueBanner";
 import { NewIssueFieldList } from "./NewIssueFieldList";
@@ -59,7 +59,7 @@ export function NewIssueScreen({ navigation, route: { params = {} } }: NewIssueS
       return (
         <EmptyState
           icon={FolderX}
-          title="You aren’t in any project yet"
+          title="No projects yet"
           message="Issues belong to a project. Ask your administrator to add you to one."
         />
       );
@@ -90,7 +90,7 @@ export function NewIssueScreen({ navigation, route: { params = {} } }: NewIssueS
   return (
     <Screen>
       <StackHeader
-        title={parentId ? "New sub-issue" : "New issue"}
+        title="New issue"
         onCancel={navigation.goBack}
         trailing={
           fields && (

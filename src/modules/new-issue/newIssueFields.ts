@@ -46,8 +46,9 @@ export function resolveFields(
   catalog: Catalog,
   isSubIssue: boolean,
 ): NewIssueFields | undefined {
+  const projectId = draft.projectId ?? catalog.boardsById.get(draft.boardId ?? "")?.projectId;
   const project =
-    catalog.projectsById.get(draft.projectId ?? "") ??
+    catalog.projectsById.get(projectId ?? "") ??
     catalog.projects.find(({ boards }) => boards.length > 0) ??
     catalog.projects[0];
   if (!project) return undefined;

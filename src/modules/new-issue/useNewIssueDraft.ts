@@ -4,7 +4,6 @@ import { useStore } from "react-redux";
 
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import type { RootStackParamList } from "@/navigation/types";
-import { selectCatalog } from "@/store/catalog.selectors";
 import { useAppDispatch } from "@/store/hooks";
 import {
   getNewIssueDraftKey,
@@ -22,11 +21,10 @@ function createDraft(
   userId: string,
 ): NewIssueDraft {
   const { lastProjectId, lastBoardId } = state.settings;
-  const boardProjectId = selectCatalog(state).boardsById.get(boardId ?? "")?.projectId;
   return {
     id: randomUUID(),
     title: "",
-    projectId: boardProjectId ?? lastProjectId ?? undefined,
+    projectId: boardId ? undefined : (lastProjectId ?? undefined),
     boardId: boardId ?? lastBoardId ?? undefined,
     columnId,
     assigneeId: userId,

@@ -6,7 +6,6 @@ import { projectsApi } from "@/api/projects.api";
 import { useHaptics } from "@/hooks/useHaptics";
 import { useAppDispatch } from "@/store/hooks";
 import { createIssue } from "@/store/issues/createIssue.thunks";
-import { settingsChanged } from "@/store/settings.slice";
 import { showToast } from "@/utils/toast";
 
 export function useSubmitIssue(onCreated: (issue: Issue) => void) {
@@ -27,9 +26,6 @@ export function useSubmitIssue(onCreated: (issue: Issue) => void) {
       playHaptic("success");
       if (issue.projectId !== newIssue.projectId) {
         showToast({ message: `Your first attempt had already created ${issue.key}.` });
-      }
-      if (!issue.parentId) {
-        dispatch(settingsChanged({ lastProjectId: issue.projectId, lastBoardId: issue.boardId }));
       }
       onCreated(issue);
     } catch (requestError) {
