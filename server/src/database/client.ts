@@ -20,6 +20,9 @@ export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Starting parallel workers or compiling a plan takes longer than most whole requests, and an
+    // overestimated row count on a large table triggers both.
+    options: "-c max_parallel_workers_per_gather=0 -c jit=off",
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   };
