@@ -2,7 +2,9 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { ThemePreference } from "@/styles/theme";
 
-/** Settings of the device. They outlast a sign-out. */
+import { signedOut } from "./session/session.slice";
+
+/** Settings of the device. The theme and the haptics outlast a sign-out. */
 export type LocalSettings = {
   theme: ThemePreference;
   hapticsEnabled: boolean;
@@ -25,6 +27,9 @@ export const settingsSlice = createSlice({
       ...state,
       ...payload,
     }),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(signedOut, (state) => ({ ...state, lastProjectId: null, lastBoardId: null }));
   },
 });
 

@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { baseApi } from "@/api/base.api";
+import { hideToast } from "@/utils/toast";
 
 import type { StartListening } from "../types";
 import { sessionExpired, signedOut } from "./session.slice";
@@ -22,6 +23,8 @@ export function addSessionListeners(startListening: StartListening) {
     matcher: isSessionEnded,
     effect: (_action, { dispatch }) => {
       dispatch(baseApi.util.resetApiState());
+      // A toast can name an issue of the account, and offer to undo its edit.
+      hideToast();
     },
   });
 }
