@@ -54,7 +54,9 @@ export function createMockServer() {
       throw new AxiosError("Request failed", undefined, config, undefined, data[HTTP_ERROR]);
     }
     // The round trip keeps the store from sharing, and freezing, the test's objects.
-    return { status: 200, headers: {}, config, data: data && JSON.parse(JSON.stringify(data)) };
+    // axios gives an empty string for a reply without a body.
+    const body = data === undefined ? "" : JSON.parse(JSON.stringify(data));
+    return { status: 200, headers: {}, config, data: body };
   };
   return server;
 }
