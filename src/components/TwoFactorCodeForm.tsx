@@ -1,5 +1,7 @@
 import { useState } from "react";
 
+import { MONOSPACE_FONT } from "@/styles/typography";
+
 import { Button } from "./Button";
 import { CODE_LENGTH, CodeInput } from "./CodeInput";
 import { Text } from "./Text";
@@ -63,6 +65,8 @@ export function TwoFactorCodeForm({
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="go"
+          // Inter would draw the x of "2x9" as a multiplication sign.
+          style={{ fontFamily: MONOSPACE_FONT }}
           value={code}
           error={error}
           onChangeText={changeCode}

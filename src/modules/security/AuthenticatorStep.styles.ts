@@ -1,6 +1,7 @@
 import { lightColors } from "@/styles/colors";
 import { radii } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
+import { MONOSPACE_FONT } from "@/styles/typography";
 
 export const useStyles = createThemedStyles((colors) => ({
   // Scanners need dark modules inside a light margin, also in the dark theme.
@@ -24,6 +25,6 @@ export const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.background,
   },
-  secret: { flex: 1, letterSpacing: 0.5 },
+  secret: { flex: 1, fontFamily: MONOSPACE_FONT },
   secondHeading: { marginTop: 8 },
 }));

@@ -66,7 +66,7 @@ export function AuthenticatorStep({ setup, onSubmit }: AuthenticatorStepProps) {
           Or enter this key
         </Text>
         <View style={styles.secretFrame}>
-          <Text variant="bodyMedium" isTabular selectable style={styles.secret}>
+          <Text variant="option" selectable style={styles.secret}>
             {formatSecret(setup.secret)}
           </Text>
           <IconButton

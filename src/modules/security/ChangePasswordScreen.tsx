@@ -46,8 +46,8 @@ export function ChangePasswordScreen() {
     <SecurityLayout title="Change password">
       <SecurityIntro
         icon={KeyRound}
-        title={`Use ${LIMITS.passwordMinLength} characters or more`}
-        message="You’ll stay signed in on this phone and be signed out everywhere else."
+        title="Choose a new password"
+        message={`It needs ${LIMITS.passwordMinLength} characters or more. You’ll stay signed in here and be signed out everywhere else.`}
       />
       <FormTextField
         control={control}

@@ -22,7 +22,7 @@ export function SecurityIntro({
   return (
     <View style={styles.intro}>
       <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-        <Icon size={24} color={colors[foreground]} />
+        <Icon size={22} color={colors[foreground]} />
       </View>
       <View style={styles.text}>
         <Text role="heading" variant="optionStrong">

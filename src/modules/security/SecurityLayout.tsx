@@ -12,21 +12,26 @@ import { useStyles } from "./SecurityLayout.styles";
 /** Keeps the error and the button below the focused field clear of the keyboard. */
 const KEYBOARD_CLEARANCE = 150;
 
-type SecurityLayoutProps = { title: string; children: ReactNode };
+type SecurityLayoutProps = {
+  title: string;
+  /** A form is on the surface colour; cards are on the background colour. */
+  variant?: "form" | "cards";
+  children: ReactNode;
+};
 
-export function SecurityLayout({ title, children }: SecurityLayoutProps) {
+export function SecurityLayout({ title, variant = "form", children }: SecurityLayoutProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
   return (
-    <Screen background="surface">
+    <Screen background={variant === "form" ? "surface" : "background"}>
       <StackHeader title={title} onBack={navigation.goBack} />
       <ConnectionBanner />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 24 }]}
+        contentContainerStyle={[styles[variant], { paddingBottom: insets.bottom + 24 }]}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -1,3 +1,3 @@
 import { createThemedStyles } from "@/styles/theme";
 
-export const useStyles = createThemedStyles(() => ({ section: { gap: 12, padding: 16 } }));
+export const useStyles = createThemedStyles(() => ({ section: { gap: 12, padding: 14 } }));

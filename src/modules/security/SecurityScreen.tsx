@@ -21,7 +21,7 @@ export function SecurityScreen() {
   const isOffline = useAppSelector(selectIsOffline);
 
   return (
-    <SecurityLayout title="Security">
+    <SecurityLayout title="Security" variant="cards">
       <Card>
         <View style={styles.section}>
           {twoFactorEnabled ? (

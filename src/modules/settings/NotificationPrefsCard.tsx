@@ -31,7 +31,9 @@ export function NotificationPrefsCard() {
         tone={isOffline ? "neutral" : "danger"}
         icon={TriangleAlert}
         title="Couldn’t load your choices"
-        message={isOffline ? "They’ll appear when you’re back online." : "Nothing has changed."}
+        message={
+          isOffline ? "They’ll appear when you’re back online." : "They still apply as before."
+        }
         action={isOffline ? undefined : { label: "Try again", onPress: refetch }}
       />
     );

@@ -26,8 +26,9 @@ export function addNotificationListeners(startListening: StartListening) {
       const { pushService } = extra.adapters;
       if (!pushService) return;
       // The list and the badge work without push, so its failures are not shown.
-      await Promise.allSettled([pushService.register(), condition(isSessionEnded)]);
-      await Promise.allSettled([pushService.unregister()]);
+      pushService.register().catch(() => {});
+      await condition(isSessionEnded);
+      pushService.unregister().catch(() => {});
     },
   });
 }
