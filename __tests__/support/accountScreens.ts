@@ -1,0 +1,65 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Provider } from "react-redux";
+
+import type { Notification } from "@/api/generated";
+
+import { dev } from "./factories";
+import { pressByRole } from "./issueList";
+
+/** An unread mention on issue OPS-<number>. A higher number is older. */
+export function createNotification(
+  number: number,
+  fields: Partial<Notification> = {},
+): Notification {
+  return {
+    id: `notification-${number}`,
+    event: "mentioned",
+    issueId: `issue-${number}`,
+    issueKey: `OPS-${number}`,
+    issueTitle: `Issue ${number}`,
+    commentId: null,
+    actor: dev,
+    detail: null,
+    readAt: null,
+    createdAt: new Date(Date.now() - number * 1000).toISOString(),
+    ...fields,
+  };
+}
+
+export const openTab = (name) => pressByRole(new RegExp(`^${name}`), "tab");
+
+export function getUnreadBadge() {
+  const label = screen.getByRole("tab", { name: /^Notifications/ }).props.accessibilityLabel;
+  return Number(/\d+/.exec(label) ?? 0);
+}
+
+export function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function signOut() {
+  await openTab("Settings");
+  await pressByRole("Sign out");
+  await pressByRole("Sign out");
+}
+
+export async function submitSignInForm(username) {
+  typeText("Email or username", username);
+  typeText("Password", "password");
+  await pressByRole("Sign in");
+}
+
+export async function openSecurity() {
+  await openTab("Settings");
+  await pressByRole(/^Security/);
+}
+
+/** Returns the store's state, AsyncStorage and the token storage as one string. */
+export async function serializeAppData({ adapters }) {
+  return JSON.stringify([
+    screen.UNSAFE_getByType(Provider).props.store.getState(),
+    await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+    await adapters.tokenStorage.load(),
+  ]);
+}
