@@ -5,7 +5,7 @@ export const useStyles = createThemedStyles(() => ({
   gallery: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
   cell: { padding: 4 },
   largeCell: { width: "50%" },
-  fileCell: { flexGrow: 1, flexBasis: 190 },
+  fileCell: { flexGrow: 1, flexBasis: 230 },
   largeTile: { aspectRatio: 3 / 2 },
   compactTile: { width: 90, height: 60 },
 }));

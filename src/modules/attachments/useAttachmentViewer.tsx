@@ -5,7 +5,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useAppDispatch } from "@/store/hooks";
 
 import { AttachmentImageViewer } from "./AttachmentImageViewer";
-import { openFile } from "./openFile";
+import { openFile } from "./attachments.thunks";
 import { VideoPlayer } from "./VideoPlayer";
 
 /**

@@ -14,7 +14,8 @@ export function useFreshAttachment(attachment: Attachment) {
   const isStale = failedUrl === attachment.url || hasExpiringUrl(attachment);
   const { currentData, isFetching, refetch } = useGetAttachmentQuery(
     { id: attachment.id },
-    { skip: !isStale },
+    // A refetch on every return to the foreground would restart an open video.
+    { skip: !isStale, refetchOnReconnect: false },
   );
 
   return {

@@ -19,22 +19,16 @@ export type Upload =
 type UploadOptions = {
   /** Attaches each file to this issue at once. Without it, a later save attaches the files. */
   issueId?: string;
-  /** Files that were uploaded earlier, such as those of a restored draft. Read on mount. */
-  initialAttachments?: Attachment[];
   /** Also called for an upload that finishes after the component has unmounted. */
   onUploaded?: (attachment: Attachment) => void;
 };
 
 const { uploadFile, deleteAttachment } = attachmentsApi.endpoints;
 
-function toFinishedUpload(attachment: Attachment): Upload {
-  return { id: attachment.id, status: "uploaded", attachment };
-}
-
 /** Checks and uploads picked files, and lists them in the order in which they were added. */
-export function useUploads({ issueId, initialAttachments = [], onUploaded }: UploadOptions = {}) {
+export function useUploads({ issueId, onUploaded }: UploadOptions = {}) {
   const dispatch = useAppDispatch();
-  const [uploads, setUploads] = useState(() => initialAttachments.map(toFinishedUpload));
+  const [uploads, setUploads] = useState<Upload[]>([]);
   const requestsRef = useRef(new Map<string, { abort: () => void }>());
   const onUploadedRef = useRef(onUploaded);
   const isMountedRef = useRef(false);
@@ -70,7 +64,7 @@ export function useUploads({ issueId, initialAttachments = [], onUploaded }: Upl
     const isCancelled = !requests.delete(id);
     if (isCancelled) return;
     if (attachment) {
-      replaceUpload(toFinishedUpload(attachment));
+      replaceUpload({ id, status: "uploaded", attachment });
       onUploadedRef.current?.(attachment);
     } else if (isMountedRef.current) {
       replaceUpload({ id, status: "failed", file, error: toApiError(error) });
@@ -108,12 +102,6 @@ export function useUploads({ issueId, initialAttachments = [], onUploaded }: Upl
     setUploads((current) => current.filter((other) => other.id !== id));
   }
 
-  /** Cancels all uploads and replaces the list with `attachments`. */
-  function resetUploads(attachments: Attachment[] = []) {
-    uploads.forEach(({ id }) => removeUpload(id));
-    setUploads(attachments.map(toFinishedUpload));
-  }
-
   return {
     uploads,
     attachments: uploads.flatMap((upload) =>
@@ -124,6 +112,6 @@ export function useUploads({ issueId, initialAttachments = [], onUploaded }: Upl
     addFiles,
     retryUpload,
     removeUpload,
-    resetUploads,
+    resetUploads: () => uploads.forEach(({ id }) => removeUpload(id)),
   };
 }

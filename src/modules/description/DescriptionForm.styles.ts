@@ -2,7 +2,6 @@ import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
   fill: { flex: 1 },
-  banner: { marginHorizontal: 16, marginTop: 4 },
   uploadScroller: { flexGrow: 0, maxHeight: 170 },
   uploads: { paddingHorizontal: 16, paddingVertical: 8 },
 }));

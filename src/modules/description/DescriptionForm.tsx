@@ -1,34 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useEffect, useEffectEvent, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters/context";
-import { describeError } from "@/api/errors";
 import type { Issue } from "@/api/generated";
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { ConflictBanner } from "@/components/ConflictBanner";
-import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { StackHeader } from "@/components/StackHeader";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useHaptics } from "@/hooks/useHaptics";
 import { UploadList } from "@/modules/attachments/UploadList";
 import { selectIsOffline } from "@/store/connection.slice";
 import { descriptionDraftChanged, descriptionDraftCleared } from "@/store/descriptionDrafts.slice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-import { saveDescriptionDraft } from "./description.thunks";
 import { useStyles } from "./DescriptionForm.styles";
 import { toStoredHtml } from "./descriptionHtml";
+import { EditorBanners } from "./EditorBanners";
 import { EditorToolbar } from "./EditorToolbar";
 import { TheirVersionSheet } from "./TheirVersionSheet";
 import { useEditorUploads } from "./useEditorUploads";
 import type { EditSession } from "./useEditSession";
 import { useRichTextEditor } from "./useRichTextEditor";
+import { useSaveDescription } from "./useSaveDescription";
 
 type DescriptionFormProps = {
   issue: Issue;
@@ -42,11 +36,9 @@ export function DescriptionForm({ issue, session, hasDraft, onRestart }: Descrip
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const playFeedback = useHaptics();
   const { RichTextEditor } = useAdapters();
   const isOffline = useAppSelector(selectIsOffline);
-  const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState<string>();
+  const { isSaving, saveError, saveDescription } = useSaveDescription(issue);
   const [isTheirVersionOpen, setIsTheirVersionOpen] = useState(false);
   const { baseHtml, isDraftRestored } = session;
   // While saving, the issue already shows the user's own text.
@@ -78,19 +70,11 @@ export function DescriptionForm({ issue, session, hasDraft, onRestart }: Descrip
     if (isSheetOpen) blurEditor();
   }, [isSheetOpen]);
 
-  async function saveDescription() {
-    setSaveError(undefined);
-    setIsSaving(true);
-    await flushChanges();
-    const error = await dispatch(saveDescriptionDraft(issue));
-    playFeedback(error ? "error" : "success");
-    if (error) {
-      setSaveError(describeError(error));
-      setIsSaving(false);
-    } else if (navigation.isFocused()) {
-      allowRemoval();
-      navigation.goBack();
-    }
+  async function saveAndClose() {
+    const isSaved = await saveDescription(flushChanges);
+    if (!isSaved || !navigation.isFocused()) return;
+    allowRemoval();
+    navigation.goBack();
   }
 
   function acceptTheirVersion() {
@@ -113,33 +97,16 @@ export function DescriptionForm({ issue, session, hasDraft, onRestart }: Descrip
             size="small"
             isDisabled={isOffline || uploads.length > 0}
             isLoading={isSaving}
-            onPress={saveDescription}
+            onPress={saveAndClose}
           />
         }
       />
-      <ConnectionBanner />
-      {saveError && (
-        <Banner
-          variant="card"
-          tone="danger"
-          icon={CircleAlert}
-          title="Couldn’t save. Your text is kept."
-          message={saveError}
-          style={styles.banner}
-        />
-      )}
-      {hasConflict && (
-        <ConflictBanner onView={() => setIsTheirVersionOpen(true)} style={styles.banner} />
-      )}
-      {isDraftRestored && !hasConflict && !saveError && (
-        <Banner
-          variant="card"
-          tone="primary"
-          icon={PencilLine}
-          title="Your draft is restored"
-          style={styles.banner}
-        />
-      )}
+      <EditorBanners
+        saveError={saveError}
+        hasConflict={hasConflict}
+        isDraftRestored={isDraftRestored}
+        onViewConflict={() => setIsTheirVersionOpen(true)}
+      />
       <View style={styles.fill}>
         <RichTextEditor key={pageKey} editor={editor} onTerminate={reloadPage} />
       </View>

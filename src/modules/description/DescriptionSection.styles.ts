@@ -1,5 +1,6 @@
 import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
-  inset: { paddingHorizontal: 16 },
+  header: { paddingHorizontal: 16, paddingTop: 18, paddingBottom: 4 },
+  content: { paddingHorizontal: 16 },
 }));

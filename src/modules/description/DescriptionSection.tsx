@@ -32,9 +32,9 @@ export function DescriptionSection({ issue }: DescriptionSectionProps) {
           isDisabled: isOffline,
           onPress: () => navigation.navigate("DescriptionEditor", { issueId: issue.id }),
         }}
-        style={styles.inset}
+        style={styles.header}
       />
-      <View style={styles.inset}>
+      <View style={styles.content}>
         {issue.descriptionHtml ? (
           <RichText html={issue.descriptionHtml} attachments={issue.attachments} />
         ) : (

@@ -1,8 +1,8 @@
 import type { ApiError } from "@/api/errors";
 import type { Attachment, Issue } from "@/api/generated";
 import { LIMITS } from "@/api/limits.generated";
+import { fetchAttachment } from "@/modules/attachments/attachments.thunks";
 import { hasExpiringUrl } from "@/modules/attachments/attachmentUrls";
-import { fetchAttachment } from "@/modules/attachments/openFile";
 import { descriptionDraftCleared, selectDescriptionDraft } from "@/store/descriptionDrafts.slice";
 import { editIssue } from "@/store/issues/issues.thunks";
 import type { AppThunk } from "@/store/types";

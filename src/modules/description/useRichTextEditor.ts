@@ -11,6 +11,7 @@ import { SETUP_SCRIPT } from "./editorScripts";
 
 /** tentap's getHTML never settles if the page does not answer. */
 const READ_TIMEOUT_MS = 1500;
+const CARET_MARGIN = 16;
 
 type RichTextEditorOptions = {
   initialHtml: string;
@@ -72,6 +73,7 @@ export function useRichTextEditor({ initialHtml, isEditable, onChange }: RichTex
 
   const setUpPage = useEffectEvent(() => {
     editor.injectJS(SETUP_SCRIPT);
+    editor.updateScrollThresholdAndMargin(CARET_MARGIN);
     readHtml();
   });
   const applyCss = useEffectEvent((pageCss: string) => editor.injectCSS(pageCss, CoreBridge.name));

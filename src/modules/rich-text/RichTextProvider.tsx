@@ -20,7 +20,15 @@ const LIST_PROPS: Partial<ListElementConfig> = {
 
 const RENDER_CONFIG: RenderHTMLConfig = {
   renderers: { a: LinkRenderer, img: ImageRenderer },
-  renderersProps: { ol: LIST_PROPS, ul: LIST_PROPS },
+  renderersProps: {
+    // Nested lists keep numbers, as they do in the editor.
+    ol: {
+      ...LIST_PROPS,
+      enableDynamicMarkerBoxWidth: true,
+      getFallbackListStyleTypeFromNestLevel: () => "decimal",
+    },
+    ul: LIST_PROPS,
+  },
   defaultTextProps: { maxFontSizeMultiplier: MAX_FONT_SCALE },
   enableExperimentalBRCollapsing: true,
 };
