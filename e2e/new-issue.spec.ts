@@ -63,5 +63,5 @@ test("a new sub-issue appears under its parent", async ({ page }) => {
   await expect(
     page.getByRole("button", { name: "OPS-48, Tell the customers, To do" }),
   ).toBeVisible();
-  await expect(page.getByText("1 of 3")).toBeVisible();
+  await expect(page.getByText("1 of 3", { exact: true })).toBeVisible();
 });

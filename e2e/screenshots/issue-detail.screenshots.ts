@@ -16,7 +16,7 @@ test("issue detail and its sheets", async ({ page }) => {
   const clickButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
   await storeSession(page, DEMO_LOGINS.maya);
   await page.goto("/issues/OPS-42");
-  await expect(page.getByText("1 of 2")).toBeVisible();
+  await expect(page.getByText("1 of 2", { exact: true })).toBeVisible();
   await captureScreen(page, "issue-detail");
 
   await clickButton("More actions");

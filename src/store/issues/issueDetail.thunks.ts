@@ -3,7 +3,7 @@ import type { Issue, IssueLink } from "@/api/generated";
 import { issuesApi } from "@/api/issues.api";
 
 import type { AppThunk } from "../types";
-import { enqueueIssueRequest, refreshIssue } from "./issues.thunks";
+import { refreshIssue } from "./issues.thunks";
 
 const { endpoints, util } = issuesApi;
 
@@ -19,8 +19,8 @@ const changeDetail =
     sendRequest: () => Promise<unknown>,
     getChangedFields: (issue: Issue) => Partial<Issue>,
   ): DetailChange =>
-  (dispatch) =>
-    enqueueIssueRequest(issueId, async () => {
+  (dispatch, _getState, { enqueueRequest }) =>
+    enqueueRequest(issueId, async () => {
       try {
         await sendRequest();
         dispatch(
