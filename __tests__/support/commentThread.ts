@@ -3,6 +3,8 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { PREFETCH_IDLE_DELAY_MS } from "@/store/offline/prefetch.listeners";
 
 import { createAttachment, createIssue, dev, maya } from "./factories";
+import { openIssueRow, pressButton } from "./issueScreens";
+import { getUploadField } from "./media";
 import { httpError } from "./mockServer";
 import { advanceTime, createTestDevice, launchApp } from "./renderApp";
 
@@ -45,6 +47,7 @@ function addCommentRoutes(server, data) {
     });
   }
 
+  server.on("POST /attachments", (request) => createAttachment(getUploadField(request, "id")));
   server.on("POST /issues/:id/comments", storeComment);
   server.on(
     "GET /comments/:id",
@@ -66,20 +69,11 @@ export async function createThreadDevice(comments = []) {
   return { ...device, ...addCommentRoutes(device.server, device.data) };
 }
 
-export async function pressButton(name, container = screen) {
-  fireEvent.press(container.getAllByRole("button", { name }).at(-1));
-  await advanceTime();
-}
-
-export function openIssue(issueKey = "OPS-1") {
-  return pressButton(new RegExp(`^${issueKey}\\b`));
-}
-
 export async function launchThread(device) {
   await launchApp(device);
   // The background prefetch would otherwise refetch the comments in the middle of a test.
   await advanceTime(PREFETCH_IDLE_DELAY_MS);
-  await openIssue();
+  await openIssueRow("OPS-1");
   return device;
 }
 
@@ -106,7 +100,12 @@ export function getRow(text) {
   return row;
 }
 
+export async function pressRowButton(commentText, name) {
+  fireEvent.press(getRow(commentText).getByRole("button", { name }));
+  await advanceTime();
+}
+
 export async function chooseAction(commentText, actionName) {
-  await pressButton(/^Actions for/, getRow(commentText));
+  await pressRowButton(commentText, /^Actions for/);
   await pressButton(actionName);
 }

@@ -5,11 +5,11 @@ import {
   createComment,
   getComposer,
   getRow,
-  pressButton,
   renderThread,
   typeText,
 } from "../../support/commentThread";
 import { dev, maya } from "../../support/factories";
+import { pressButton } from "../../support/issueScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime } from "../../support/renderApp";
 

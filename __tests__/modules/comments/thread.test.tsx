@@ -9,10 +9,9 @@ import {
   getComposer,
   getRow,
   launchThread,
-  openIssue,
-  pressButton,
   renderThread,
 } from "../../support/commentThread";
+import { openIssueRow, pressButton } from "../../support/issueScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
 
@@ -89,7 +88,7 @@ describe("states", () => {
 
     device.server.isOffline = true;
     await restartApp(device);
-    await openIssue();
+    await openIssueRow("OPS-1");
 
     expect(screen.getByText("Comment 1")).toBeOnTheScreen();
     expect(getComposer()).toHaveProp("readOnly", true);

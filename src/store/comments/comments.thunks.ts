@@ -37,12 +37,14 @@ export const refreshComment =
 /** Shows a new or edited comment at once and sends it. Resolves to the error if that failed. */
 export const sendComment =
   (entry: Omit<OutboxEntry, "error">): AppThunk<Promise<ApiError | null>> =>
-  (dispatch, _getState, { enqueueRequest }) => {
+  (dispatch, getState, { enqueueRequest }) => {
     const { id, issueId, parentCommentId, bodyHtml, attachments } = entry.comment;
     const content = { bodyHtml, attachmentIds: attachments.map((attachment) => attachment.id) };
     dispatch(sendStarted(entry));
 
     async function sendRequests() {
+      // The entry is gone if another account has signed in while it was queued.
+      if (!getState().commentOutbox[id]) return null;
       try {
         if (entry.needsCreate) {
           const newComment = { id, parentCommentId, ...content };
