@@ -20,6 +20,9 @@ import { signIn } from "../support/session";
 const COMMENTS_URL = "**/issues/*/comments*";
 const SERVER_ERROR = { status: 500, json: { code: "internal_error", message: "Test failure" } };
 
+// The narrowest screen scrolls furthest, so its position also suits the wider captures.
+test.use({ viewport: { width: 320, height: 693 } });
+
 function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).last().tap();
 }
@@ -48,13 +51,16 @@ test("thread and its sheets", async ({ page }) => {
 test("opened from a notification", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya);
   await page.getByRole("tab", { name: /^Notifications/ }).tap();
+  // Drops long timers, so that the highlight outlasts the captures.
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) =>
+        delayMs < 2000 ? startTimer(callback, delayMs) : 0,
+    });
+  });
   await tapButton(page, /Dev Kapoor mentioned you, OPS-42/);
   await expect(page.getByTestId("comment-highlight")).toBeInViewport();
-  // Holds the highlight, which would fade between two captures.
-  await page.evaluate(() => {
-    const highlight = document.querySelector("[data-testid=comment-highlight]");
-    highlight?.after(highlight.cloneNode());
-  });
   await captureScreen(page, "comments-focused");
 });
 
@@ -112,6 +118,7 @@ test("error and offline", async ({ page, network }) => {
   await page.unroute(COMMENTS_URL);
   network.disconnect();
   await expect(page.getByText("Comments aren’t available offline")).toBeVisible();
+  await scrollToComments(page);
   await captureScreen(page, "comments-offline");
 });
 

@@ -168,6 +168,7 @@ describe("live updates", () => {
     await launchThread(device);
 
     await emitCommentEvent(device, "comment:created", "comment-1");
+    device.server.on(LIST_ROUTE, () => createDeferredReply().promise);
     reply.resolve({ items: [], nextCursor: null });
     await advanceTime();
 

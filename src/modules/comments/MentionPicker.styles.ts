@@ -19,7 +19,7 @@ export const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 20px ${colors.shadow}`,
   },
   list: { flexGrow: 0, borderRadius: radii.card - 1 },
@@ -32,5 +32,5 @@ export const useStyles = createThemedStyles((colors) => ({
   },
   separated: { borderTopWidth: 1, borderTopColor: colors.border },
   name: { flexShrink: 1 },
-  username: { maxWidth: "40%" },
+  username: { flexShrink: 0, maxWidth: "40%" },
 }));
