@@ -53,8 +53,8 @@ export function createMockServer() {
     if (data?.constructor === Object && HTTP_ERROR in data) {
       throw new AxiosError("Request failed", undefined, config, undefined, data[HTTP_ERROR]);
     }
-    // The round trip keeps the store from sharing, and freezing, the test's objects.
-    // axios gives an empty string for a reply without a body.
+    // The round trip keeps the store from sharing, and freezing, the test's objects. For
+    // a reply without a body, axios gives an empty string.
     const body = data === undefined ? "" : JSON.parse(JSON.stringify(data));
     return { status: 200, headers: {}, config, data: body };
   };

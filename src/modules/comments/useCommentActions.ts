@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { setStringAsync } from "expo-clipboard";
 import { useMemo, useState, type RefObject } from "react";
 import type { TextInput } from "react-native";
 
@@ -13,6 +12,7 @@ import { outboxEntryRemoved, type OutboxEntry } from "@/store/comments/commentOu
 import { changeComment, sendComment } from "@/store/comments/comments.thunks";
 import type { CommentChange } from "@/store/comments/pendingCommentChanges.slice";
 import { useAppDispatch } from "@/store/hooks";
+import { copyText } from "@/utils/clipboard";
 import { showToast } from "@/utils/toast";
 
 import { parseCommentBody } from "./commentHtml";
@@ -101,10 +101,7 @@ export function useCommentActions(
         sendChange(comment, { type: "delete" }, "Your comment wasn’t deleted.");
       },
 
-      copyText: async (comment: Comment) => {
-        await setStringAsync(parseCommentBody(comment.bodyHtml).text);
-        showToast({ message: "Comment copied" });
-      },
+      copyText: (comment: Comment) => copyText(parseCommentBody(comment.bodyHtml).text, "Comment"),
     };
   }, [dispatch, inputRef, issueKey, navigation, playHaptic, revealComment, runIfOnline, userId]);
 

@@ -1,14 +1,10 @@
-import { setStringAsync } from "expo-clipboard";
-
+import { copyText } from "@/utils/clipboard";
 import { createIssueUrl } from "@/utils/issueUrl";
-import { showToast } from "@/utils/toast";
 
 export async function copyIssueKey(issueKey: string) {
-  await setStringAsync(issueKey);
-  showToast({ message: `${issueKey} copied` });
+  await copyText(issueKey);
 }
 
 export async function copyIssueUrl(issueKey: string) {
-  await setStringAsync(createIssueUrl(issueKey));
-  showToast({ message: `Link to ${issueKey} copied` });
+  await copyText(createIssueUrl(issueKey), `Link to ${issueKey}`);
 }
