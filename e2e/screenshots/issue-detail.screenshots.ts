@@ -76,7 +76,7 @@ test("long and non-Latin text on a sub-issue", async ({ page, createApi }) => {
 test("an issue without values", async ({ page }) => {
   await storeSession(page, DEMO_LOGINS.maya);
   await page.goto("/issues/WEB-111");
-  await expect(page.getByText("Linked tickets")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Linked tickets" })).toBeVisible();
   await captureScreen(page, "issue-detail-empty");
 });
 

@@ -162,8 +162,11 @@ describe("due date", () => {
 
 describe("follow", () => {
   test("stays on after the server confirms it", async () => {
-    const { server } = await renderIssue();
-    server.on("PUT /issues/:id/watch", () => null);
+    const { server, data } = await renderIssue();
+    server.on("PUT /issues/:id/watch", () => {
+      data.issues[0].isWatching = true;
+      return null;
+    });
 
     fireEvent.press(getFollowSwitch());
     await advanceTime();

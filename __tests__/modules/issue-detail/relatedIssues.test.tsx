@@ -21,8 +21,15 @@ const createLink = (relation, number) => ({
 async function renderIssue(fields = {}, secondIssueFields = {}) {
   const issues = [createIssue(1, fields), createIssue(2, secondIssueFields), createIssue(3)];
   const device = await renderApp({ issues });
-  device.server.on("POST /issues/:id/links", ({ body }) => body);
-  device.server.on("DELETE /issues/:id/links/:linkId", () => null);
+  const [issue] = issues;
+  device.server.on("POST /issues/:id/links", ({ body: { toIssueId, ...link } }) => {
+    issue.links.push({ ...link, issue: issues.find(({ id }) => id === toIssueId) });
+    return issue.links.at(-1);
+  });
+  device.server.on("DELETE /issues/:id/links/:linkId", ({ params }) => {
+    issue.links = issue.links.filter(({ id }) => id !== params.linkId);
+    return null;
+  });
   await openIssueRow("OPS-1");
   return device;
 }
@@ -140,12 +147,11 @@ describe("linked tickets", () => {
   });
 
   test("when the first of two removals is rejected, only its link returns", async () => {
-    const { server, data } = await renderIssue({
+    const { server } = await renderIssue({
       links: [createLink("blocks", 2), createLink("blocks", 3)],
     });
     const firstReply = createDeferredReply();
     server.on("DELETE /issues/:id/links/link-2", () => firstReply.promise);
-    server.on("DELETE /issues/:id/links/link-3", () => data.issues[0].links.pop());
     await pressButton("Remove link to OPS-2");
     await pressButton("Remove link to OPS-3");
 

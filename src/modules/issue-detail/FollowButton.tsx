@@ -1,6 +1,6 @@
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
 
 import type { Issue } from "@/api/generated";
 import { SMALL_BUTTON_HEIGHT } from "@/components/Button.styles";
@@ -28,7 +28,7 @@ export function FollowButton({ issue }: FollowButtonProps) {
   const playHaptic = useHaptics();
   const isOffline = useAppSelector(selectIsOffline);
   const [isWatching, applyChange] = useOptimisticDetail(issue.key, issue.isWatching);
-  const hasLabel = useSafeAreaFrame().width >= MIN_LABELLED_SCREEN_WIDTH;
+  const hasLabel = useWindowDimensions().width >= MIN_LABELLED_SCREEN_WIDTH;
   const Icon = isWatching ? BellRing : Bell;
   const color = isWatching ? "primary" : "text";
 

@@ -42,7 +42,6 @@ export function LinkSection({ issue }: LinkSectionProps) {
     <>
       <RelatedIssueSection
         title="Linked tickets"
-        emptyMessage="No linked tickets"
         addLabel="Add link"
         onAdd={() => setIsAdding(true)}
       >

@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { SectionHeader } from "@/components/SectionHeader";
-import { Text } from "@/components/Text";
 import { selectIsOffline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
 
@@ -12,7 +11,6 @@ import { useStyles } from "./RelatedIssueSection.styles";
 type RelatedIssueSectionProps = {
   title: string;
   count?: string;
-  emptyMessage: string;
   addLabel: string;
   onAdd: () => void;
   children: ReactElement[];
@@ -21,7 +19,6 @@ type RelatedIssueSectionProps = {
 export function RelatedIssueSection({
   title,
   count,
-  emptyMessage,
   addLabel,
   onAdd,
   children,
@@ -42,11 +39,7 @@ export function RelatedIssueSection({
         }}
         style={styles.header}
       />
-      {children.length > 0 ? (
-        <Card style={styles.card}>{children}</Card>
-      ) : (
-        <Text color="textSecondary">{emptyMessage}</Text>
-      )}
+      {children.length > 0 && <Card style={styles.card}>{children}</Card>}
     </View>
   );
 }

@@ -26,7 +26,6 @@ export function SubIssueSection({ issue }: SubIssueSectionProps) {
     <RelatedIssueSection
       title="Sub-issues"
       count={subIssues.length > 0 ? `${doneCount} of ${subIssues.length}` : undefined}
-      emptyMessage="No sub-issues"
       addLabel="Add sub-issue"
       onAdd={() => navigation.navigate("NewIssue", { parentId: issue.id, boardId: issue.boardId })}
     >

@@ -1,6 +1,6 @@
 import { radii } from "@/styles/metrics";
-import { typography } from "@/styles/typography";
 import { createThemedStyles } from "@/styles/theme";
+import { typography } from "@/styles/typography";
 
 export const useStyles = createThemedStyles((colors) => ({
   content: { gap: 12, paddingTop: 8 },

@@ -23,6 +23,8 @@ const changeDetail =
     enqueueRequest(issueId, async () => {
       try {
         await sendRequest();
+        // A running refetch may have been answered before this change.
+        await dispatch(util.getRunningQueryThunk("getIssue", { id: issueId }));
         dispatch(
           util.updateQueryData("getIssue", { id: issueId }, (issue) => {
             Object.assign(issue, getChangedFields(issue));
