@@ -71,7 +71,7 @@ export function ColumnPage({
       <RefreshableEmptyState
         icon={Inbox}
         title="No issues in this column"
-        message="Hold a card in another column to move it here."
+        message="Hold any card to move it here."
         action={{ label: "Create an issue", onPress: onCreateIssue }}
       />
     );

@@ -18,19 +18,12 @@ const KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "visib
 type DurationFieldProps = {
   value: string;
   error: string | undefined;
-  hasAutoFocus: boolean;
   isDisabled: boolean;
   onChange: (text: string) => void;
 };
 
 /** The duration as typed, how it is understood, and presets. */
-export function DurationField({
-  value,
-  error,
-  hasAutoFocus,
-  isDisabled,
-  onChange,
-}: DurationFieldProps) {
+export function DurationField({ value, error, isDisabled, onChange }: DurationFieldProps) {
   const styles = useStyles();
   const playHaptic = useHaptics();
   const { minutes } = parseDuration(value);
@@ -46,7 +39,6 @@ export function DurationField({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        autoFocus={hasAutoFocus}
         selectTextOnFocus
         readOnly={isDisabled}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -89,7 +89,6 @@ export function EntrySheet({ target, chartProjects, onSaved, onDelete, onClose }
           <DurationField
             value={duration}
             error={errors.duration?.message}
-            hasAutoFocus={!storedEntry}
             isDisabled={isSubmitting}
             onChange={(text) => changeField("duration", text)}
           />
