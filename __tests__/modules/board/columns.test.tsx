@@ -186,7 +186,7 @@ describe("states", () => {
   it("names an empty column", async () => {
     await renderBoard();
 
-    expect(screen.getByText("No issues in this column")).toBeOnTheScreen();
+    expect(getColumn("To do").getByText("No issues in this column")).toBeOnTheScreen();
   });
 
   it("shows an error when a column cannot be loaded", async () => {

@@ -2,15 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { operations } from "../../support/factories";
 import { pressByRole } from "../../support/issueList";
+import { website } from "../../support/projects";
 import { createTestDevice, launchApp } from "../../support/renderApp";
 
-export const website = {
-  ...operations,
-  id: "project-web",
-  key: "WEB",
-  name: "Website",
-  boards: [],
-};
 export const ON_WEBSITE = { projectId: website.id, projectKey: "WEB", projectName: "Website" };
 
 export const openTimesheetTab = () => pressByRole("Timesheet", "tab");
