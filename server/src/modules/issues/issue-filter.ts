@@ -81,7 +81,7 @@ export async function buildFieldCondition(
     reporterId && inArray(issues.reporterId, reporterId),
     priority && inArray(issues.priority, priority),
     typeIds && equalsAny(issues.typeId, typeIds),
-    labelIds && hasLabel(labelIds),
+    labelIds && hasLabel(labelIds, filter),
   );
 }
 
@@ -102,10 +102,14 @@ function hasAssignee(values: string[]): SQL | undefined {
   );
 }
 
-function hasLabel(labelIds: string[]): SQL {
+function hasLabel(labelIds: string[], { assigneeId }: IssueFilter): SQL {
+  // A person has far fewer issues than a label. OFFSET 0 makes PostgreSQL check each of those
+  // issues, where it might otherwise read every use of the label for a hash join.
+  const isLimitedToPeople = assigneeId && !assigneeId.includes(UNASSIGNED);
   return sql`exists (
     select from ${issueLabels}
     where ${issueLabels.issueId} = ${issues.id} and ${equalsAny(issueLabels.labelId, labelIds)}
+    ${isLimitedToPeople ? sql`offset 0` : undefined}
   )`;
 }
 
