@@ -1,6 +1,6 @@
 import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
-  header: { paddingHorizontal: 16, paddingTop: 18, paddingBottom: 4 },
+  header: { paddingHorizontal: 16 },
   content: { paddingHorizontal: 16 },
 }));
