@@ -4,7 +4,6 @@ import { View } from "react-native";
 import type { Attachment, Issue } from "@/api/generated";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { SectionHeader } from "@/components/SectionHeader";
-import { Text } from "@/components/Text";
 import { useOnlineGuard } from "@/hooks/useOnlineGuard";
 import { selectIsOffline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
@@ -46,9 +45,6 @@ export function AttachmentSection({ issue }: AttachmentSectionProps) {
         style={styles.header}
       />
       <View style={styles.content}>
-        {attachments.length + uploads.length === 0 && (
-          <Text color="textSecondary">No attachments</Text>
-        )}
         <AttachmentGallery
           attachments={attachments}
           size="compact"
