@@ -21,6 +21,7 @@ async function openNotifications(notifications, listHandler) {
 
 it.each([
   ["assigned", null, "Dev Kapoor assigned you"],
+  ["assigned", "Priya Shah", "Dev Kapoor assigned it to Priya Shah"],
   ["status_changed", "In review", "Dev Kapoor moved it to In review"],
   ["commented", null, "Dev Kapoor commented"],
   ["mentioned", null, "Dev Kapoor mentioned you"],

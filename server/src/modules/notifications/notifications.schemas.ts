@@ -18,13 +18,10 @@ const notificationSchema = z
     issueTitle: z.string(),
     commentId: uuidSchema.nullable(),
     actor: userSummarySchema,
-    detail: z
-      .string()
-      .nullable()
-      .meta({
-        description:
-          "The new status name, the new due date, or the new assignee's name if that is not the recipient",
-      }),
+    detail: z.string().nullable().meta({
+      description:
+        "The new status name, the new due date, or the new assignee's name if that is not the recipient",
+    }),
     readAt: timestampSchema.nullable(),
     createdAt: timestampSchema,
   })
