@@ -47,7 +47,7 @@ export async function subscribeToMessages(
   let client = await connectListener(databaseUrl, onMessage);
   let isActive = false;
   let isClosed = false;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnection: Promise<void> | undefined;
 
   function activateClient(listeningClient: pg.Client): void {
