@@ -1,8 +1,8 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useEffect, useMemo, useRef, useState } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { ANIMATION_DURATION_MS } from "@/styles/metrics";
@@ -26,7 +26,7 @@ type SheetLayerProps = {
 /** The backdrop, gestures and animation of one sheet. */
 export function SheetLayer({ id, sheetProps, isOpen, isTopmost, onExited }: SheetLayerProps) {
   const styles = useStyles();
-  const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_GAP;
+  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - TOP_GAP;
   const sheetRef = useRef<BottomSheet>(null);
   const hasAppearedRef = useRef(false);
   const [contentHeight, setContentHeight] = useState(0);
