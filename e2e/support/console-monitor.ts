@@ -10,8 +10,6 @@ const IGNORED_MESSAGES = [
   /^"(shadow|textShadow)\*" style props are deprecated/,
   // tentap's two list bridges both register the list item extension.
   /^\[tiptap warn\]: Duplicate extension names found: \['listItem'\]/,
-  // react-native-web delivers onLayout from a timer, so it can reach FlashList for a removed row.
-  /^Error: index out of bounds, not enough layouts/,
 ];
 
 /** Collects the uncaught errors, console errors and console warnings of pages. */

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
 
 import type { IssueSummary } from "@/api/generated";
+import { ListCell } from "@/components/ListCell";
 import { NextPageRow, type NextPageRowProps } from "@/components/NextPageRow";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
@@ -34,6 +35,7 @@ export function CardList({ issues, nextPage, onMove }: CardListProps) {
       renderItem={({ item }) =>
         isIssue(item) ? <IssueCard issue={item} onMove={onMove} /> : <NextPageRow {...item} />
       }
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => (isIssue(item) ? item.id : "nextPage")}
       getItemType={(item) => (isIssue(item) ? "issue" : "nextPage")}
       // Holding the position would leave a card that arrives at the top outside the viewport.

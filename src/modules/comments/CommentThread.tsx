@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { IssueSummary } from "@/api/generated";
+import { ListCell } from "@/components/ListCell";
 import { SectionHeader } from "@/components/SectionHeader";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
@@ -34,7 +35,7 @@ export function CommentThread({ issue, header, focusedCommentId }: CommentThread
   const pullToRefresh = usePullToRefresh();
   const inputRef = useRef<TextInput>(null);
   const { comments, items, ...query } = useThreadItems(issue.id);
-  const { listRef, highlightedCommentId, revealComment, holdPosition, cancelReveal } =
+  const { listRef, highlightedCommentId, revealComment, scheduleScroll, cancelReveal } =
     useCommentReveal(items, focusedCommentId);
   const { actions, sheetTarget } = useCommentActions(issue.key, inputRef, revealComment);
   const sheetComment = sheetTarget && comments.find(({ id }) => id === sheetTarget.commentId);
@@ -72,15 +73,16 @@ export function CommentThread({ issue, header, focusedCommentId }: CommentThread
       style={styles.thread}
     >
       <CommentComposer issue={issue} comments={comments} inputRef={inputRef} actions={actions}>
-        <View style={styles.thread} onLayout={holdPosition}>
+        <View style={styles.thread} onLayout={scheduleScroll}>
           <FlashList
             ref={listRef}
             testID="comment-thread"
             data={items}
             renderItem={renderItem}
+            CellRendererComponent={ListCell}
             keyExtractor={getThreadItemKey}
             getItemType={(item) => item.type}
-            ListHeaderComponent={<View onLayout={holdPosition}>{header}</View>}
+            ListHeaderComponent={<View onLayout={scheduleScroll}>{header}</View>}
             ListFooterComponent={<ThreadStatus {...query} isEmpty={items.length === 1} />}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"

@@ -67,7 +67,7 @@ export function useCommentReveal(items: ThreadItem[], focusedCommentId: string |
     highlightedCommentId: target?.isHighlighted ? target.commentId : undefined,
     revealComment,
     /** Call when the list or its header has changed size. */
-    holdPosition: scheduleScroll,
+    scheduleScroll,
     cancelReveal: () => setTarget(null),
   };
 }

@@ -6,6 +6,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import type { IssueSort, StatusCategory } from "@/api/generated";
 import type { IssueQuery } from "@/api/issues.api";
+import { ListCell } from "@/components/ListCell";
 import { NextPageRow } from "@/components/NextPageRow";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -90,6 +91,7 @@ export function IssueSectionList({ sections, query, sort, footer }: IssueSection
         testID="issue-list"
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={getListItemKey}
         getItemType={(item) => item.type}
         stickyHeaderIndices={headerIndices}

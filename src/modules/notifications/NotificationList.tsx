@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef } from "react";
 
 import type { Notification } from "@/api/generated";
+import { ListCell } from "@/components/ListCell";
 import { NextPageRow, type NextPageRowProps } from "@/components/NextPageRow";
 import { SectionHeader } from "@/components/SectionHeader";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -53,6 +54,7 @@ export function NotificationList({ notifications, hasNextPage, nextPage }: Notif
       testID="notification-list"
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       contentContainerStyle={styles.content}

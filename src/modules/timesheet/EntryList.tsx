@@ -5,6 +5,7 @@ import { useRef, type ReactElement } from "react";
 
 import type { TimeEntry } from "@/api/generated";
 import { CardSegment } from "@/components/CardSegment";
+import { ListCell } from "@/components/ListCell";
 import { RefreshableEmptyState } from "@/components/RefreshableEmptyState";
 import { SectionHeader } from "@/components/SectionHeader";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -87,6 +88,7 @@ export function EntryList({ week, chart, onEdit, onDelete }: EntryListProps) {
       testID="entry-list"
       data={createListItems(week)}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => (item.type === "day" ? item.day.date : item.entry.id)}
       getItemType={(item) => item.type}
       ListHeaderComponent={chart}
