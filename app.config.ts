@@ -70,7 +70,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: darkColors.header },
       },
     ],
-    ["react-native-permissions", { iosPermissions: ["Camera", "Microphone", "PhotoLibrary"] }],
+    ["react-native-permissions", { iosPermissions: ["Camera"] }],
   ],
 };
 

@@ -6,6 +6,7 @@ import { PERMISSIONS, request } from "react-native-permissions";
 import { pickFiles } from "@/adapters/native/pickFiles";
 
 const isIos = Platform.OS === "ios";
+const UUID = "3f2c1a9e-7b4d-4e0a-9c55-0d1e2f3a4b5c";
 const PHOTO = { uri: "file:///a.jpg", fileName: "a.jpg", type: "image/jpg", fileSize: 10 };
 
 beforeEach(() => {
@@ -39,6 +40,28 @@ it("has HEIC photos converted", async () => {
   expect(launchImageLibrary).toHaveBeenCalledWith(
     expect.objectContaining({ quality: 0.8, assetRepresentationMode: "compatible" }),
   );
+});
+
+it("limits a recording, which would be lost if it exceeded the attachment size", async () => {
+  await pickFiles("videoCamera");
+
+  expect(launchCamera).toHaveBeenCalledWith(
+    expect.objectContaining(
+      isIos ? { videoQuality: "medium", durationLimit: 180 } : { durationLimit: 10 },
+    ),
+  );
+});
+
+it.each([
+  [`rn_image_picker_lib_temp_${UUID}.jpg`, "image/jpeg", /^Photo \d{4}-\d\d-\d\d\.jpg$/],
+  [`7215__${UUID.toUpperCase()}.MOV`, "video/quicktime", /^Video \d{4}-\d\d-\d\d\.MOV$/],
+  ["IMG_0001.jpg", "image/jpeg", /^IMG_0001\.jpg$/],
+])("gives the picked %s a readable name", async (fileName, type, expectedName) => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{ ...PHOTO, fileName, type }] });
+
+  const { files } = await pickFiles("mediaLibrary");
+
+  expect(files[0].name).toMatch(expectedName);
 });
 
 it("gives a file part without a MIME type a generic one", async () => {

@@ -3,16 +3,31 @@ import { Platform } from "react-native";
 import {
   launchCamera,
   launchImageLibrary,
+  type Asset,
+  type CameraOptions,
   type ImagePickerResponse,
 } from "react-native-image-picker";
 import { PERMISSIONS, request, RESULTS } from "react-native-permissions";
 
 import type { MediaSource, PickedFile, PickResult } from "@/adapters/types";
+import { toCalendarDate } from "@/utils/dates";
+
 
 const MAX_SELECTION_COUNT = 10;
+/** Matches up to the end of a UUID, as in "rn_image_picker_lib_temp_<UUID>.jpg". */
+const GENERATED_NAME_PATTERN = /^.*[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 /** Without these, a HEIC photo can arrive unconverted and labelled image/jpg. */
 const CONVERSION_OPTIONS = { quality: 0.8, assetRepresentationMode: "compatible" } as const;
+
+/**
+ * A recording is not saved anywhere else, so one above the attachment limit would be lost. At full
+ * quality that takes about 10 seconds, and Android's only other quality is too low to be of use.
+ */
+const RECORDING_OPTIONS = Platform.select<Partial<CameraOptions>>({
+  ios: { videoQuality: "medium", durationLimit: 180 },
+  default: { durationLimit: 10 },
+});
 
 function createPickedFile(
   uri: string,
@@ -27,10 +42,16 @@ function createPickedFile(
   return { uri, name, mimeType, sizeBytes, formPart };
 }
 
+/** Replaces a name that the picker has generated, which teammates would otherwise see. */
+function getMediaName({ fileName = "", type = "" }: Asset): string {
+  const readableName = `${type.startsWith("video/") ? "Video" : "Photo"} ${toCalendarDate(new Date())}`;
+  return fileName.replace(GENERATED_NAME_PATTERN, readableName) || readableName;
+}
+
 function toPickResult({ errorCode, assets = [] }: ImagePickerResponse): PickResult {
   if (errorCode) return { status: errorCode === "permission" ? "denied" : "failed" };
-  const files = assets.flatMap(({ uri, fileName, type, fileSize }) =>
-    uri ? createPickedFile(uri, fileName ?? "attachment", type, fileSize) : [],
+  const files = assets.flatMap((asset) =>
+    asset.uri ? createPickedFile(asset.uri, getMediaName(asset), asset.type, asset.fileSize) : [],
   );
   return { status: "picked", files };
 }
@@ -43,7 +64,9 @@ async function captureMedia(mediaType: "photo" | "video"): Promise<PickResult> {
     if (permission === RESULTS.UNAVAILABLE) return { status: "failed" };
     if (permission !== RESULTS.GRANTED) return { status: "denied" };
   }
-  return toPickResult(await launchCamera({ ...CONVERSION_OPTIONS, mediaType }));
+  return toPickResult(
+    await launchCamera({ ...CONVERSION_OPTIONS, ...RECORDING_OPTIONS, mediaType }),
+  );
 }
 
 /** The system's photo picker runs outside the app, so it needs no permission. */
