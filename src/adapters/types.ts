@@ -70,6 +70,7 @@ export type ViewerImage = {
   thumbnail: CachedImageSource;
 };
 
+/** Keep all but `header` stable between renders, or the zoom is reset. */
 export type ImageViewerProps = {
   images: ViewerImage[];
   imageIndex: number;

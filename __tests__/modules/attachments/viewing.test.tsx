@@ -1,11 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, VirtualizedList } from "react-native";
 
 import { toAbsoluteUrl } from "@/modules/attachments/attachmentUrls";
 import { formatFileSize } from "@/modules/attachments/files";
 
 import { createAttachment } from "../../support/factories";
 import { pressByRole } from "../../support/issueList";
+import { editRemotely } from "../../support/issueScreens";
 import { createFileAttachment, EXPIRED, getImageSources, openIssueWith } from "../../support/media";
 import { advanceTime, restartApp } from "../../support/renderApp";
 
@@ -52,6 +53,17 @@ it("opens the viewer at the tapped image, and counts only images", async () => {
   await pressByRole("View second.png");
 
   expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+});
+
+it("does not render the open image again when the issue changes, which would reset its zoom", async () => {
+  const device = await openIssueWith({ attachments: [createAttachment("chart")] });
+  await pressByRole("View chart.png");
+  const getPageList = () => screen.UNSAFE_getByType(VirtualizedList);
+  const { renderItem } = getPageList().props;
+
+  await editRemotely(device, device.issue.id, { title: "Renamed" });
+
+  expect(getPageList().props.renderItem).toBe(renderItem);
 });
 
 it("plays a video from a fresh URL", async () => {

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from "react";
 import ImageViewing from "react-native-image-viewing";
 
 import type { CachedImageSource, ImageViewerProps } from "@/adapters/types";
@@ -42,8 +42,9 @@ export function NativeImageViewer(props: ImageViewerProps) {
     }
   }, [images, imageIndex]);
 
-  return (
-    <HeaderContext value={header}>
+  // The library keeps the zoom in local variables, so each render of it resets the zoom.
+  const viewer = useMemo(
+    () => (
       <ImageViewing
         visible
         images={images.map(({ original, thumbnail }) => ({
@@ -56,6 +57,9 @@ export function NativeImageViewer(props: ImageViewerProps) {
         backgroundColor={colors.mediaBackground}
         HeaderComponent={Header}
       />
-    </HeaderContext>
+    ),
+    [colors, fileUris, images, initialImageIndex, onClose, onImageChange],
   );
+
+  return <HeaderContext value={header}>{viewer}</HeaderContext>;
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import type { Attachment } from "@/api/generated";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -20,7 +20,7 @@ export function useAttachmentViewer(
   const user = useCurrentUser();
   // The images are a snapshot, so that a teammate's upload does not shift the open viewer's pages.
   const [selection, setSelection] = useState<{ attachment: Attachment; images: Attachment[] }>();
-  const closeViewer = () => setSelection(undefined);
+  const closeViewer = useCallback(() => setSelection(undefined), []);
 
   function openAttachment(attachment: Attachment) {
     if (attachment.kind === "file") dispatch(openFile(attachment));
