@@ -47,3 +47,9 @@ it.each([
 
   expect(props.onShouldStartLoadWithRequest({ url })).toBe(isExpected);
 });
+
+it("decides on every scheme itself, since the web view opens unlisted ones in another app", async () => {
+  const { props } = await openEditor();
+
+  expect(props.originWhitelist).toEqual(["*"]);
+});

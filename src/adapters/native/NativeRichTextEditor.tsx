@@ -15,6 +15,8 @@ export function NativeRichTextEditor({ editor, onTerminate }: RichTextEditorProp
       editor={{ ...editor, updateScrollThresholdAndMargin }}
       // The editor's style sheet applies the system's text size on both platforms.
       textZoom={100}
+      // The web view hands a URL outside this list to another app, without calling the handler below.
+      originWhitelist={["*"]}
       // Following a link would replace the editor and its text with that page.
       onShouldStartLoadWithRequest={({ url }) => url === "about:blank"}
       onContentProcessDidTerminate={onTerminate}
