@@ -123,6 +123,18 @@ describe("drafts", () => {
     expect((await openEditor()).html).toBe(expectedHtml);
   });
 
+  it("warns that a draft does not include a file that is still uploading", async () => {
+    const { server } = await typeDraft();
+    server.on("POST /attachments", () => createDeferredReply().promise);
+    await chooseFile("Insert file");
+
+    await pressByRole("Cancel");
+
+    expect(
+      screen.getByText(/Files that haven’t finished uploading won’t be kept/),
+    ).toBeOnTheScreen();
+  });
+
   it("restores the draft after a restart", async () => {
     await restartApp(await typeDraft());
     await pressByRole(/^OPS-1, /);

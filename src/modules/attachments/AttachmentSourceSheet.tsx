@@ -58,9 +58,11 @@ export function AttachmentSourceSheet({
     if (result.status === "denied") return setDeniedResource(resource);
 
     onClose();
-    if (result.status === "failed")
+    if (result.status === "failed") {
       showToast({ message: `Couldn’t open ${resource}.`, tone: "error" });
-    else if (result.files.length > 0) onPick(result.files);
+    } else if (result.files.length > 0) {
+      onPick(result.files);
+    }
   }
 
   if (deniedResource) {

@@ -55,7 +55,9 @@ function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, "statusChange", { status: player.status });
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   if (status === "error") {
     return (

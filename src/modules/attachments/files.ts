@@ -7,7 +7,7 @@ const MEGABYTE = 1024 * KILOBYTE;
 const ALLOWED_EXTENSIONS: readonly string[] = LIMITS.attachmentExtensions;
 
 /** Returns the extension in lower case without its dot, or "" if fileName has none. */
-export function getExtension(fileName: string): string {
+function getExtension(fileName: string): string {
   return /\.([a-z\d]+)$/i.exec(fileName)?.[1]?.toLowerCase() ?? "";
 }
 

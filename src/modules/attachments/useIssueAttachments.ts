@@ -13,7 +13,7 @@ import { useUploads } from "./useUploads";
 /** The issue's attachments and running uploads. A removal shows at once and is undone if it fails. */
 export function useIssueAttachments(issue: Issue) {
   const dispatch = useAppDispatch();
-  const playFeedback = useHaptics();
+  const playHaptic = useHaptics();
   const [deleteAttachment] = useDeleteAttachmentMutation();
   const [removedIds, setRemovedIds] = useState<string[]>([]);
 
@@ -31,7 +31,7 @@ export function useIssueAttachments(issue: Issue) {
     issueId: issue.id,
     onUploaded: (attachment) => {
       writeToCache(attachment.id, [attachment]);
-      playFeedback("success");
+      playHaptic("success");
     },
   });
 

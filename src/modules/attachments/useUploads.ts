@@ -19,27 +19,32 @@ export type Upload =
 type UploadOptions = {
   /** Attaches each file to this issue at once. Without it, a later save attaches the files. */
   issueId?: string;
-  /** Also called for an upload that finishes after the component has unmounted. */
+  /** Only the uploads that were added under the current listKey are listed. The others go on. */
+  listKey?: string;
+  /** Each upload calls the function that was current at its start, also after an unmount. */
   onUploaded?: (attachment: Attachment) => void;
 };
 
 const { uploadFile, deleteAttachment } = attachmentsApi.endpoints;
 
 /** Checks and uploads picked files, and lists them in the order in which they were added. */
-export function useUploads({ issueId, onUploaded }: UploadOptions = {}) {
+export function useUploads({ issueId, listKey = "", onUploaded }: UploadOptions = {}) {
   const dispatch = useAppDispatch();
-  const [uploads, setUploads] = useState<Upload[]>([]);
+  const [uploadLists, setUploadLists] = useState<Record<string, Upload[]>>({});
+  const uploads = uploadLists[listKey] ?? [];
   const requestsRef = useRef(new Map<string, { abort: () => void }>());
-  const onUploadedRef = useRef(onUploaded);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
-    onUploadedRef.current = onUploaded;
     isMountedRef.current = true;
     return () => {
       isMountedRef.current = false;
     };
-  });
+  }, []);
+
+  function setUploads(update: (current: Upload[]) => Upload[]) {
+    setUploadLists((lists) => ({ ...lists, [listKey]: update(lists[listKey] ?? []) }));
+  }
 
   function replaceUpload(upload: Upload) {
     setUploads((current) => current.map((other) => (other.id === upload.id ? upload : other)));
@@ -47,8 +52,9 @@ export function useUploads({ issueId, onUploaded }: UploadOptions = {}) {
 
   async function startUpload(id: string, file: PickedFile) {
     const validationError = validateFile(file);
-    if (validationError)
+    if (validationError) {
       return replaceUpload({ id, status: "failed", file, error: validationError });
+    }
 
     const requests = requestsRef.current;
     const showProgress = (progress: number) => {
@@ -65,7 +71,7 @@ export function useUploads({ issueId, onUploaded }: UploadOptions = {}) {
     if (isCancelled) return;
     if (attachment) {
       replaceUpload({ id, status: "uploaded", attachment });
-      onUploadedRef.current?.(attachment);
+      onUploaded?.(attachment);
     } else if (isMountedRef.current) {
       replaceUpload({ id, status: "failed", file, error: toApiError(error) });
     } else {
@@ -104,9 +110,6 @@ export function useUploads({ issueId, onUploaded }: UploadOptions = {}) {
 
   return {
     uploads,
-    attachments: uploads.flatMap((upload) =>
-      upload.status === "uploaded" ? upload.attachment : [],
-    ),
     /** True while a file is uploading or has failed, so that saving now would leave it out. */
     hasUnfinishedUploads: uploads.some((upload) => upload.status !== "uploaded"),
     addFiles,

@@ -2,5 +2,5 @@ import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
   uploads: { flexGrow: 0, maxHeight: 184 },
-  uploadsContent: { gap: 8, paddingHorizontal: 12, paddingTop: 10 },
+  uploadsContent: { paddingHorizontal: 12, paddingTop: 10 },
 }));

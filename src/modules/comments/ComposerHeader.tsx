@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { ScrollView } from "react-native";
 
-import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { useOnlineGuard } from "@/hooks/useOnlineGuard";
-import { UploadRow } from "@/modules/attachments/UploadRow";
+import { DiscardSheet } from "@/components/DiscardSheet";
+import { UploadList } from "@/modules/attachments/UploadList";
 
 import { useStyles } from "./ComposerHeader.styles";
 import { ComposerTargetBar } from "./ComposerTargetBar";
@@ -14,7 +13,6 @@ type ComposerHeaderProps = { composer: Composer };
 /** What stands above the input: the comment that is edited or replied to, and the files. */
 export function ComposerHeader({ composer }: ComposerHeaderProps) {
   const styles = useStyles();
-  const runIfOnline = useOnlineGuard();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { editedComment, repliedComment, uploads } = composer;
 
@@ -38,24 +36,17 @@ export function ComposerHeader({ composer }: ComposerHeaderProps) {
           style={styles.uploads}
           contentContainerStyle={styles.uploadsContent}
         >
-          {uploads.rows.map((upload) => (
-            <UploadRow
-              key={upload.id}
-              upload={upload}
-              onRetry={(uploadId) => runIfOnline(() => uploads.retryUpload(uploadId))}
-              onRemove={uploads.removeFile}
-            />
-          ))}
+          <UploadList
+            uploads={uploads.rows}
+            onRetry={uploads.retryUpload}
+            onRemove={uploads.removeFile}
+          />
         </ScrollView>
       )}
       {isConfirmingDiscard && editedComment && (
-        <ConfirmSheet
-          title="Discard your changes?"
+        <DiscardSheet
           message="Your comment will stay as it was."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={composer.closeDraft}
+          onDiscard={composer.closeDraft}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

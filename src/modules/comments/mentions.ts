@@ -3,10 +3,10 @@ import type { CommentBody } from "@/store/comments/commentDrafts.slice";
 import { foldText, type TextRange } from "@/utils/search";
 
 /** The "@pri" that ends at the caret. `term` is the part after the at sign. */
-export type MentionQuery = TextRange & { term: string };
+type MentionQuery = TextRange & { term: string };
 
 /** A new body, and the position of the caret after the change that produced it. */
-export type BodyChange = { body: CommentBody; caretIndex: number };
+type BodyChange = { body: CommentBody; caretIndex: number };
 
 /** An at sign inside an email address or a URL starts no query. A term may contain spaces. */
 const MENTION_QUERY_PATTERN = /(?<![\w./+\u00c0-\u024f-])[@＠]((?!\s)[^@＠\n]{0,40})$/;

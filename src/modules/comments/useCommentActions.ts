@@ -19,7 +19,7 @@ import { parseCommentBody } from "./commentHtml";
 import { hasReacted } from "./reactions";
 
 export type CommentSheetKind = "actions" | "emoji" | "reactions" | "delete" | "discard";
-export type CommentSheetTarget = { kind: CommentSheetKind; commentId: string };
+type CommentSheetTarget = { kind: CommentSheetKind; commentId: string };
 export type CommentActions = ReturnType<typeof useCommentActions>["actions"];
 
 /** All that can be done to a comment. `actions` keeps its identity, so rows do not render again. */
@@ -36,7 +36,7 @@ export function useCommentActions(
   const [sheetTarget, setSheetTarget] = useState<CommentSheetTarget | null>(null);
 
   const actions = useMemo(() => {
-    async function sendEntry(entry: Omit<OutboxEntry, "error">) {
+    async function sendAndReportFailure(entry: Omit<OutboxEntry, "error">) {
       const error = await dispatch(sendComment(entry));
       if (!error) return;
       playHaptic("error");
@@ -69,7 +69,7 @@ export function useCommentActions(
       sendEntry: (entry: Omit<OutboxEntry, "error">) =>
         runIfOnline(() => {
           playHaptic("selection");
-          sendEntry(entry);
+          sendAndReportFailure(entry);
           revealComment(entry.comment.id);
         }),
 

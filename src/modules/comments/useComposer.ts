@@ -47,10 +47,7 @@ export function useComposer(issueId: string, comments: Comment[], actions: Comme
   const draft = useAppSelector((state) => selectDraft(state, target));
   const repliedComment = findComment(draft.repliedCommentId);
 
-  // Separate lists, so that a file that is uploading stays with the draft it was picked for.
-  const newCommentUploads = useDraftUploads({ issueId });
-  const editUploads = useDraftUploads(target);
-  const uploads = editedComment ? editUploads : newCommentUploads;
+  const uploads = useDraftUploads(target);
 
   const bodyHtml = useMemo(() => serializeCommentBody(draft.body), [draft.body]);
   const content = { bodyHtml, attachments: draft.attachments };

@@ -2,6 +2,7 @@ import { useUploads, type Upload } from "@/modules/attachments/useUploads";
 import {
   draftAttachmentAdded,
   draftAttachmentRemoved,
+  getDraftKey,
   selectDraft,
   type DraftTarget,
 } from "@/store/comments/commentDrafts.slice";
@@ -12,6 +13,7 @@ export function useDraftUploads(target: DraftTarget) {
   const dispatch = useAppDispatch();
   const attachments = useAppSelector((state) => selectDraft(state, target).attachments);
   const { uploads, removeUpload, ...controls } = useUploads({
+    listKey: getDraftKey(target),
     onUploaded: (attachment) => dispatch(draftAttachmentAdded({ target, attachment })),
   });
 

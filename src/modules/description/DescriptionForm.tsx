@@ -24,6 +24,9 @@ import type { EditSession } from "./useEditSession";
 import { useRichTextEditor } from "./useRichTextEditor";
 import { useSaveDescription } from "./useSaveDescription";
 
+const DRAFT_MESSAGE = "A draft stays on this phone until you save or discard it.";
+const UPLOAD_WARNING = "Files that haven’t finished uploading won’t be kept.";
+
 type DescriptionFormProps = {
   issue: Issue;
   session: EditSession;
@@ -57,7 +60,7 @@ export function DescriptionForm({ issue, session, hasDraft, onRestart }: Descrip
   const { uploads, addFiles, retryUpload, removeUpload } = useEditorUploads(editor, isReady);
   const { discardSheet, allowRemoval } = useDiscardGuard({
     title: "Keep your changes?",
-    message: "A draft stays on this phone until you save or discard it.",
+    message: uploads.length > 0 ? `${DRAFT_MESSAGE} ${UPLOAD_WARNING}` : DRAFT_MESSAGE,
     hasChanges: hasDraft || uploads.length > 0,
     canKeepDraft: true,
     onDiscard: clearDraft,

@@ -11,8 +11,8 @@ import { createInsertImageScript, createInsertLinkScript } from "./editorScripts
 /** Uploads files, and moves each into the text: an image as itself, any other file as a link. */
 export function useEditorUploads(editor: EditorBridge, isReady: boolean) {
   const { apiUrl } = useAdapters();
-  const { uploads, attachments, addFiles, retryUpload, removeUpload } = useUploads();
-  const [nextAttachment] = attachments;
+  const { uploads, addFiles, retryUpload, removeUpload } = useUploads();
+  const nextAttachment = uploads.find((upload) => upload.status === "uploaded")?.attachment;
 
   const insertAttachment = useEffectEvent((attachment: Attachment) => {
     const { id, kind, fileName } = attachment;

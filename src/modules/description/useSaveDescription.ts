@@ -9,7 +9,7 @@ import { saveDescriptionDraft } from "./description.thunks";
 
 export function useSaveDescription(issue: Issue) {
   const dispatch = useAppDispatch();
-  const playFeedback = useHaptics();
+  const playHaptic = useHaptics();
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<ApiError | null>(null);
 
@@ -19,7 +19,7 @@ export function useSaveDescription(issue: Issue) {
     setIsSaving(true);
     await flushChanges();
     const error = await dispatch(saveDescriptionDraft(issue));
-    playFeedback(error ? "error" : "success");
+    playHaptic(error ? "error" : "success");
     setSaveError(error);
     setIsSaving(!error);
     return !error;

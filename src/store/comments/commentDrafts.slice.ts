@@ -8,14 +8,14 @@ export type MentionRange = { userId: string; start: number; end: number };
 /** A comment's text as it is typed. Its mentions are in text order and do not overlap. */
 export type CommentBody = { text: string; mentions: MentionRange[] };
 
-export type CommentDraft = {
+type CommentDraft = {
   body: CommentBody;
   /** Files that have finished uploading. */
   attachments: Attachment[];
   repliedCommentId: string | null;
 };
 
-export const EMPTY_DRAFT: CommentDraft = {
+const EMPTY_DRAFT: CommentDraft = {
   body: { text: "", mentions: [] },
   attachments: [],
   repliedCommentId: null,

@@ -16,7 +16,7 @@ export type OutboxEntry = {
   error: ApiError | null;
 };
 
-export type CommentOutbox = Record<string, OutboxEntry>;
+type CommentOutbox = Record<string, OutboxEntry>;
 
 const initialState: CommentOutbox = {};
 

@@ -42,9 +42,11 @@ export const sendComment =
     const content = { bodyHtml, attachmentIds: attachments.map((attachment) => attachment.id) };
     dispatch(sendStarted(entry));
 
+    // Meanwhile a refetch can confirm the entry, a newer edit can replace it, or the account change.
+    const isPending = () => getState().commentOutbox[id]?.comment === entry.comment;
+
     async function sendRequests() {
-      // The entry is gone if another account has signed in while it was queued.
-      if (!getState().commentOutbox[id]) return null;
+      if (!isPending()) return null;
       try {
         if (entry.needsCreate) {
           const newComment = { id, parentCommentId, ...content };
@@ -59,9 +61,10 @@ export const sendComment =
           );
           dispatch(receiveComment(await dispatch(request).unwrap()));
         }
-        dispatch(outboxEntryRemoved(id));
+        if (isPending()) dispatch(outboxEntryRemoved(id));
         return null;
       } catch (error) {
+        if (!isPending()) return null;
         const apiError = toApiError(error);
         dispatch(sendFailed({ commentId: id, error: apiError }));
         return apiError;
