@@ -42,5 +42,6 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: "benchmark", testDir: "benchmark", testMatch: "*.benchmark.ts", timeout: 300_000 },
   ],
 });

@@ -4,6 +4,7 @@ import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getSampleId } from "../dev/sample-data/sample-id";
 import type { ApiClient } from "./support/api-client";
 import { createTextFile } from "./support/attachments";
+import { insertComments } from "./support/bulk-data";
 import {
   attachToComment,
   getComment,
@@ -55,13 +56,7 @@ test("opens a notification at its comment among 1,000, highlighted", async ({
 }) => {
   const api = await createApi(DEMO_LOGINS.dev);
   await postComment(api, ISSUE_ID, { bodyHtml: "<p>The comment to find</p>" });
-  await backend.runQuery(
-    `insert into comments (id, issue_id, author_id, body_html, created_at)
-     select gen_random_uuid(), $1, $2, '<p>' || repeat('Filler text. ', 1 + abs(n) % 9) || '</p>',
-            now() + n * interval '1 minute'
-     from generate_series(-800, 199) as n`,
-    [ISSUE_ID, api.user.id],
-  );
+  await insertComments(backend, "WEB-112", 1000);
   await signIn(page, DEMO_LOGINS.maya);
   await page.getByRole("tab", { name: /^Notifications/ }).tap();
 

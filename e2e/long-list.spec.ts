@@ -1,26 +1,12 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
-import { getSampleId } from "../dev/sample-data/sample-id";
+import { FIRST_COPY_NUMBER, insertIssueCopies } from "./support/bulk-data";
 import { expect, test } from "./support/fixtures";
 import { waitForNextFrame } from "./support/gestures";
 import { getIssueRow, getListedKeys } from "./support/my-issues";
 import { signIn } from "./support/session";
 
 const ISSUE_COUNT = 2392;
-const FIRST_NUMBER = 1000;
 const MAX_MOUNTED_ROW_COUNT = 80;
-
-/** Copies OPS-44 into Sam's otherwise empty list. OPS-1000 is the newest copy, so it comes first. */
-function insertIssues(backend) {
-  return backend.runQuery(
-    `INSERT INTO issues (id, key, assignee_id, created_at, project_id, board_id, column_id, type_id,
-       reporter_id, priority, title, folded_title)
-     SELECT gen_random_uuid(), 'OPS-' || ($3::int + copy_index), $2,
-       created_at - copy_index * interval '1 minute', project_id, board_id, column_id, type_id,
-       reporter_id, priority, title, folded_title
-     FROM issues, generate_series(0, $4::int - 1) AS copy_index WHERE id = $1`,
-    [getSampleId("issue", "OPS-44"), getSampleId("user", "sam"), FIRST_NUMBER, ISSUE_COUNT],
-  );
-}
 
 async function scrollListBy(page, distance) {
   await page.getByTestId("issue-list").evaluate((list, top) => list.scrollBy({ top }), distance);
@@ -28,7 +14,7 @@ async function scrollListBy(page, distance) {
 }
 
 test.beforeEach(async ({ page, backend }) => {
-  await insertIssues(backend);
+  await insertIssueCopies(backend, ISSUE_COUNT);
   await signIn(page, DEMO_LOGINS.sam);
   await expect(page.getByText(`${ISSUE_COUNT} open`)).toBeVisible();
 });
@@ -38,10 +24,10 @@ test("scrolling to the end while a teammate edits mounts few rows and none twice
   createApi,
 }) => {
   const api = await createApi(DEMO_LOGINS.dev);
-  const lastRow = getIssueRow(page, `OPS-${FIRST_NUMBER + ISSUE_COUNT - 1}`);
+  const lastRow = getIssueRow(page, `OPS-${FIRST_COPY_NUMBER + ISSUE_COUNT - 1}`);
 
   for (let stepIndex = 0; !(await lastRow.isVisible()); stepIndex++) {
-    const issue = await api.getIssue(`OPS-${FIRST_NUMBER + stepIndex}`);
+    const issue = await api.getIssue(`OPS-${FIRST_COPY_NUMBER + stepIndex}`);
     await api.patch(`/issues/${issue.id}`, { priority: "highest" });
     await scrollListBy(page, 8000);
 
@@ -69,9 +55,9 @@ test("the scroll position holds when a teammate takes an issue from above it", a
 
 test("tapping the active tab scrolls to the top", async ({ page }) => {
   await scrollListBy(page, 5000);
-  await expect(getIssueRow(page, `OPS-${FIRST_NUMBER}`)).not.toBeInViewport();
+  await expect(getIssueRow(page, `OPS-${FIRST_COPY_NUMBER}`)).not.toBeInViewport();
 
   await page.getByRole("tab", { name: "My Issues" }).tap();
 
-  await expect(getIssueRow(page, `OPS-${FIRST_NUMBER}`)).toBeInViewport();
+  await expect(getIssueRow(page, `OPS-${FIRST_COPY_NUMBER}`)).toBeInViewport();
 });
