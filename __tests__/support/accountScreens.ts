@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 
 import type { Notification } from "@/api/generated";
 
 import { dev } from "./factories";
-import { pressByRole } from "./issueList";
+import { openTab, pressButton, typeText } from "./userActions";
 
 /** An unread mention on issue OPS-<number>. A higher number is older. */
 export function createNotification(
@@ -27,32 +27,26 @@ export function createNotification(
   };
 }
 
-export const openTab = (name) => pressByRole(new RegExp(`^${name}`), "tab");
-
 export function getUnreadBadge() {
   const label = screen.getByRole("tab", { name: /^Notifications/ }).props.accessibilityLabel;
   return Number(/\d+/.exec(label) ?? 0);
 }
 
-export function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 export async function signOut() {
   await openTab("Settings");
-  await pressByRole("Sign out");
-  await pressByRole("Sign out");
+  await pressButton("Sign out");
+  await pressButton("Sign out");
 }
 
 export async function submitSignInForm(username) {
   typeText("Email or username", username);
   typeText("Password", "password");
-  await pressByRole("Sign in");
+  await pressButton("Sign in");
 }
 
 export async function openSecurity() {
   await openTab("Settings");
-  await pressByRole(/^Security/);
+  await pressButton(/^Security/);
 }
 
 /** Returns the store's state, AsyncStorage and the token storage as one string. */

@@ -3,10 +3,11 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { PREFETCH_IDLE_DELAY_MS } from "@/store/offline/prefetch.listeners";
 
 import { createAttachment, createIssue, dev, maya } from "./factories";
-import { openIssueRow, pressButton } from "./issueScreens";
+import { openIssueRow } from "./issueScreens";
 import { getUploadField } from "./media";
 import { httpError } from "./mockServer";
 import { advanceTime, createTestDevice, launchApp } from "./renderApp";
+import { pressButton } from "./userActions";
 
 /** Dev's comment "Comment <number>" on OPS-1. A higher number is newer. */
 export function createComment(number, fields = {}) {
@@ -83,12 +84,12 @@ export async function renderThread(comments = []) {
 
 export const getComposer = () => screen.getByLabelText("Comment");
 
-export function typeText(text) {
+export function typeComment(text) {
   fireEvent.changeText(getComposer(), text);
 }
 
 export async function sendComment(text) {
-  typeText(text);
+  typeComment(text);
   await pressButton("Send");
 }
 

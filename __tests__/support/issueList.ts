@@ -25,11 +25,6 @@ export async function typeSearch(text) {
   await advanceTime(0);
 }
 
-export async function pressByRole(name, role = "button") {
-  fireEvent.press(screen.getAllByRole(role, { name })[0]);
-  await advanceTime(300);
-}
-
 /** Runs what a swipe on the row offers, the way a screen reader does. */
 export async function runRowAction(issueKey, actionName) {
   fireEvent(getIssueRow(issueKey), "accessibilityAction", { nativeEvent: { actionName } });

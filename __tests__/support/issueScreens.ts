@@ -2,15 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { advanceTime } from "./renderApp";
+import { pressButton } from "./userActions";
 
-export const getButton = (name) => screen.getByRole("button", { name });
-export const queryButton = (name) => screen.queryByRole("button", { name });
 export const getTitleInput = () => screen.getByLabelText("Title");
-
-export async function pressButton(name) {
-  fireEvent.press(getButton(name));
-  await advanceTime();
-}
 
 /** Opens the picker of a chip or of a New Issue row, such as "Priority", and selects an option. */
 export async function selectFieldOption(field, option) {

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
 import { createAttachment, createIssue } from "./factories";
-import { pressByRole } from "./issueList";
 import { httpError } from "./mockServer";
 import { advanceTime, createTestDevice, launchApp } from "./renderApp";
+import { pressButton } from "./userActions";
 
 export const EXPIRED = { urlExpiresAt: "2020-01-01T00:00:00.000Z" };
 
@@ -37,15 +37,15 @@ export async function openIssueWith(fields = {}) {
     };
   });
   await launchApp(device);
-  await pressByRole(/^OPS-1, /);
+  await pressButton(/^OPS-1, /);
   return { ...device, issue };
 }
 
 export async function chooseFile(buttonName, fields = {}) {
   const asset = { uri: "file:///notes.pdf", name: "notes.pdf", size: 2048, ...fields };
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [asset] });
-  await pressByRole(buttonName);
-  await pressByRole("Choose file");
+  await pressButton(buttonName);
+  await pressButton("Choose file");
 }
 
 export function getImageSources() {

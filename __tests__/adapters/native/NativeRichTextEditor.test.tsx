@@ -2,19 +2,19 @@ import { RichText } from "@10play/tentap-editor";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { pressByRole } from "../../support/issueList";
 import { loadEditorPage, openIssueWith } from "../../support/media";
+import { pressButton } from "../../support/userActions";
 
 async function openEditor() {
   await openIssueWith();
-  await pressByRole("Add description");
+  await pressButton("Add description");
   return (await loadEditorPage()).webView;
 }
 
 it("leaves tentap's bridge connected", async () => {
   const webView = await openEditor();
 
-  await pressByRole("Bold");
+  await pressButton("Bold");
 
   expect(webView.postMessage).toHaveBeenCalledWith(expect.stringContaining("toggle-bold"));
 });

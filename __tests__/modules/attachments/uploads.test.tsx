@@ -5,7 +5,6 @@ import { REQUEST_TIMEOUT_MS } from "@/api/httpClient";
 import { LIMITS } from "@/api/limits.generated";
 
 import { createAttachment, createIssue, dev } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import {
   chooseFile,
   createFileAttachment,
@@ -14,6 +13,7 @@ import {
 } from "../../support/media";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const ROUTE = "POST /attachments";
 
@@ -54,7 +54,7 @@ it("gives an upload a longer timeout than other requests", async () => {
 it("aborts a cancelled upload", async () => {
   const { request } = await startUpload();
 
-  await pressByRole("Cancel notes.pdf");
+  await pressButton("Cancel notes.pdf");
 
   expect(request.config.signal.aborted).toBe(true);
   expect(screen.queryByText("notes.pdf")).toBeNull();
@@ -64,7 +64,7 @@ it("deletes an upload that is cancelled after its last byte", async () => {
   const { server, request } = await startUpload();
   act(() => request.config.onUploadProgress({ progress: 1 }));
 
-  await pressByRole("Cancel notes.pdf");
+  await pressButton("Cancel notes.pdf");
 
   expect(server.getRequests(`DELETE /attachments/${getUploadField(request, "id")}`)).toHaveLength(
     1,
@@ -76,14 +76,14 @@ it("retries a failed upload under the same id", async () => {
   reply.resolve(httpError(500, "storage_failed"));
   await advanceTime(0);
 
-  await pressByRole("Retry notes.pdf");
+  await pressButton("Retry notes.pdf");
 
   expect(getUploadField(server.getRequests(ROUTE)[1], "id")).toBe(getUploadField(request, "id"));
 });
 
 it("reports an upload that fails after its screen has closed", async () => {
   const { reply } = await startUpload();
-  await pressByRole("Back");
+  await pressButton("Back");
 
   reply.resolve(httpError(500, "storage_failed"));
   await advanceTime(0);
@@ -120,12 +120,12 @@ it("explains a denied permission and links to the system's settings", async () =
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   const pickFiles = async () => ({ status: "denied" });
   await renderApp({ issues: [createIssue(1)], adapters: { pickFiles } });
-  await pressByRole(/^OPS-1, /);
-  await pressByRole("Add attachment");
-  await pressByRole("Take photo");
+  await pressButton(/^OPS-1, /);
+  await pressButton("Add attachment");
+  await pressButton("Take photo");
   expect(screen.getByText("Allow access to the camera")).toBeOnTheScreen();
 
-  await pressByRole("Open Settings");
+  await pressButton("Open Settings");
 
   expect(openSettings).toHaveBeenCalled();
 });
@@ -134,8 +134,8 @@ describe("removal", () => {
   async function removeFile(reply) {
     const { server } = await openIssueWith({ attachments: [createFileAttachment("plan")] });
     server.on("DELETE /attachments/plan", () => reply);
-    await pressByRole("Remove plan.pdf");
-    await pressByRole("Remove");
+    await pressButton("Remove plan.pdf");
+    await pressButton("Remove");
   }
 
   it("hides the attachment before the server answers", async () => {
@@ -157,7 +157,7 @@ describe("removal", () => {
       attachments: [createFileAttachment("plan", fields), createAttachment("chart", fields)],
     });
 
-    await pressByRole("View chart.png");
+    await pressButton("View chart.png");
 
     expect(
       screen.queryAllByRole("button", { name: /^Remove/, includeHiddenElements: true }),

@@ -5,10 +5,10 @@ import { toAbsoluteUrl } from "@/modules/attachments/attachmentUrls";
 import { formatFileSize } from "@/modules/attachments/files";
 
 import { createAttachment } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { editRemotely } from "../../support/issueScreens";
 import { createFileAttachment, EXPIRED, getImageSources, openIssueWith } from "../../support/media";
 import { advanceTime, restartApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const getFreshUrl = (id) => `https://tessera.test/attachments/${id}/content?fresh`;
 const createVideo = (fields = {}) =>
@@ -40,7 +40,7 @@ it("looks an expired image up in the disk cache after a restart offline", async 
   device.server.isOffline = true;
   await restartApp(device);
 
-  await pressByRole(/^OPS-1, /);
+  await pressButton(/^OPS-1, /);
 
   expect(getImageSources()).toMatchObject([{ cacheKey: "chart.thumbnail" }]);
 });
@@ -50,14 +50,14 @@ it("opens the viewer at the tapped image, and counts only images", async () => {
     attachments: [createAttachment("first"), createVideo(), createAttachment("second")],
   });
 
-  await pressByRole("View second.png");
+  await pressButton("View second.png");
 
   expect(screen.getByText("2 of 2")).toBeOnTheScreen();
 });
 
 it("does not render the open image again when the issue changes, which would reset its zoom", async () => {
   const device = await openIssueWith({ attachments: [createAttachment("chart")] });
-  await pressByRole("View chart.png");
+  await pressButton("View chart.png");
   const getPageList = () => screen.UNSAFE_getByType(VirtualizedList);
   const { renderItem } = getPageList().props;
 
@@ -69,7 +69,7 @@ it("does not render the open image again when the issue changes, which would res
 it("plays a video from a fresh URL", async () => {
   await openIssueWith({ attachments: [createVideo(EXPIRED)] });
 
-  await pressByRole("Play clip.MOV");
+  await pressButton("Play clip.MOV");
 
   const [player] = getPlayers();
   expect(player.source).toBe(getFreshUrl("clip"));
@@ -78,10 +78,10 @@ it("plays a video from a fresh URL", async () => {
 
 it("unmounts the player when the video is closed", async () => {
   await openIssueWith({ attachments: [createVideo()] });
-  await pressByRole("Play clip.MOV");
+  await pressButton("Play clip.MOV");
   expect(getPlayers()).toHaveLength(1);
 
-  await pressByRole("Close");
+  await pressButton("Close");
 
   expect(getPlayers()).toEqual([]);
 });
@@ -89,7 +89,7 @@ it("unmounts the player when the video is closed", async () => {
 it("hands a file to the system with a fresh URL", async () => {
   await openIssueWith({ attachments: [createFileAttachment("plan", EXPIRED)] });
 
-  await pressByRole(/^Open plan\.pdf/);
+  await pressButton(/^Open plan\.pdf/);
 
   expect(Linking.openURL).toHaveBeenCalledWith(getFreshUrl("plan"));
 });

@@ -3,11 +3,11 @@ import { RefreshControl, ScrollView } from "react-native";
 import PagerView from "react-native-pager-view";
 
 import { createIssue } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { swipeToPage } from "../../support/nativeControls";
 import { advanceTime, restartApp } from "../../support/renderApp";
-import { getCardKeys, getColumn, getTabLabels, openBoardTab, renderBoard } from "./support";
+import { openTab, pressButton, pressByRole } from "../../support/userActions";
+import { getCardKeys, getColumn, getTabLabels, renderBoard } from "./support";
 
 const createIssues = (count) =>
   Array.from({ length: count }, (_, index) => createIssue(index + 1, { assigneeId: null }));
@@ -53,7 +53,7 @@ describe("the strip", () => {
     const pager = screen.UNSAFE_getByType(PagerView).instance;
     const setPage = jest.spyOn(pager, "setPage").mockImplementation();
 
-    await pressByRole(/^Done/, "tab");
+    await pressByRole("tab", /^Done/);
 
     expect(setPage).toHaveBeenCalledWith(3);
   });
@@ -141,7 +141,7 @@ describe("card order", () => {
       ],
     });
 
-    await pressByRole(/^Done/, "tab");
+    await pressByRole("tab", /^Done/);
 
     expect(getCardKeys("Done")).toEqual(["OPS-1", "OPS-2"]);
   });
@@ -149,9 +149,9 @@ describe("card order", () => {
 
 describe("filters", () => {
   async function filterByHighPriority() {
-    await pressByRole("Filter");
-    await pressByRole("High");
-    await pressByRole(/^Show/);
+    await pressButton("Filter");
+    await pressButton("High");
+    await pressButton(/^Show/);
   }
 
   it("narrow the cards and the counts", async () => {
@@ -214,7 +214,7 @@ describe("states", () => {
     device.server.isOffline = true;
 
     await restartApp(device);
-    await openBoardTab();
+    await openTab("Board");
 
     expect(screen.getByText("Offline")).toBeOnTheScreen();
     expect(getCardKeys("To do")).toEqual(["OPS-1"]);
@@ -226,7 +226,7 @@ describe("navigation", () => {
   it("opens a card's issue", async () => {
     await renderBoard({ issues: [createIssue(1, { isWatching: true })] });
 
-    await pressByRole(/^OPS-1,/);
+    await pressButton(/^OPS-1,/);
 
     expect(screen.getByText("Following")).toBeOnTheScreen();
   });
@@ -236,7 +236,7 @@ describe("navigation", () => {
     swipeToPage(2);
     await advanceTime();
 
-    await pressByRole("New issue");
+    await pressButton("New issue");
 
     expect(screen.getByRole("button", { name: /^Status.*In review/ })).toBeOnTheScreen();
   });

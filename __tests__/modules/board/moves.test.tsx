@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createIssue } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
-import { getCardKeys, getTabLabels, moveIssue, openBoardTab, renderBoard } from "./support";
+import { openTab, pressButton } from "../../support/userActions";
+import { getCardKeys, getTabLabels, moveIssue, renderBoard } from "./support";
 
 const renderTwoIssues = () => renderBoard({ issues: [createIssue(1), createIssue(2)] });
 const getCard = (issueKey) => screen.getByRole("button", { name: new RegExp(`^${issueKey},`) });
@@ -51,7 +51,7 @@ it("moves the card back on Undo", async () => {
   await moveIssue("OPS-1", "Done");
   await advanceTime();
 
-  await pressByRole("Undo");
+  await pressButton("Undo");
 
   expect(getCardKeys("To do").sort()).toEqual(["OPS-1", "OPS-2"]);
   expect(data.issues[0].columnId).toBe("column-todo");
@@ -107,9 +107,9 @@ it("gives the reason in place of the picker when offline", async () => {
   const device = await renderTwoIssues();
   device.server.isOffline = true;
   await restartApp(device);
-  await openBoardTab();
+  await openTab("Board");
 
-  await pressByRole("Status of OPS-1: To do");
+  await pressButton("Status of OPS-1: To do");
 
   expect(screen.getByText(/^You’re offline\. You can make changes/)).toBeOnTheScreen();
   expect(screen.queryByRole("radio", { name: "Done" })).toBeNull();

@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { operations } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { createTestDevice, launchApp } from "../../support/renderApp";
+import { openTab, pressButton } from "../../support/userActions";
 
 function createBoard(projectId, name, position = 0) {
   const id = `board-${name}`;
@@ -16,14 +16,12 @@ export function createProject(key, name, boardNames) {
   return { ...operations, id, key, name, boards };
 }
 
-export const openBoardTab = () => pressByRole("Board", "tab");
-
 /** addRoutes receives the device before the app is launched. */
 export async function renderBoard(options = {}, addRoutes = (_device) => {}) {
   const device = await createTestDevice(options);
   addRoutes(device);
   await launchApp(device);
-  await openBoardTab();
+  await openTab("Board");
   return device;
 }
 
@@ -44,6 +42,6 @@ export function getTabLabels() {
 
 /** Does not advance the time, so the server has not answered when it returns. */
 export async function moveIssue(issueKey, columnName) {
-  await pressByRole(new RegExp(`^Status of ${issueKey}:`));
+  await pressButton(new RegExp(`^Status of ${issueKey}:`));
   fireEvent.press(screen.getByRole("radio", { name: columnName }));
 }

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { operations } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
-import { createProject, openBoardTab, renderBoard } from "./support";
+import { openTab, pressButton, pressByRole } from "../../support/userActions";
+import { createProject, renderBoard } from "./support";
 
 const website = createProject("WEB", "Website", ["Storefront", "Marketing"]);
 const research = createProject("RES", "Research", []);
 
 const renderProjects = () => renderBoard({ projects: [research, operations, website] });
-const openSwitcher = () => pressByRole(/^Switch board:/);
+const openSwitcher = () => pressButton(/^Switch board:/);
 
 function expectTitle(path) {
   expect(screen.getByRole("button", { name: `Switch board: ${path}` })).toBeOnTheScreen();
@@ -18,13 +18,13 @@ function expectTitle(path) {
 
 async function selectMarketingBoard() {
   await openSwitcher();
-  await pressByRole("2 boards in Website");
-  await pressByRole("Marketing", "radio");
+  await pressButton("2 boards in Website");
+  await pressByRole("radio", "Marketing");
 }
 
 async function restartOnBoard(device) {
   await restartApp(device);
-  await openBoardTab();
+  await openTab("Board");
 }
 
 it("starts on the first project that has a board", async () => {
@@ -37,7 +37,7 @@ it("shows the first board of the chosen project", async () => {
   await renderProjects();
 
   await openSwitcher();
-  await pressByRole("Website");
+  await pressButton("Website");
 
   expectTitle("Website, Storefront");
 });
@@ -77,7 +77,7 @@ it("finds a board by name among many projects", async () => {
   await openSwitcher();
 
   fireEvent.changeText(screen.getByPlaceholderText("Search"), "market");
-  await pressByRole("Marketing", "radio");
+  await pressByRole("radio", "Marketing");
 
   expectTitle("Website, Marketing");
 });
@@ -86,7 +86,7 @@ it("says that a project has no boards", async () => {
   await renderProjects();
 
   await openSwitcher();
-  await pressByRole("Research");
+  await pressButton("Research");
 
   expect(screen.getByText("No boards in this project")).toBeOnTheScreen();
 });

@@ -6,12 +6,12 @@ import {
   getComposer,
   getRow,
   renderThread,
-  typeText,
+  typeComment,
 } from "../../support/commentThread";
 import { dev, maya } from "../../support/factories";
-import { pressButton } from "../../support/issueScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const ADD_REACTION_ROUTE = "PUT /comments/:id/reactions/:emoji";
 
@@ -89,7 +89,7 @@ describe("editing", () => {
   it("asks before it discards changed text", async () => {
     await renderThread([createOwnComment()]);
     await chooseAction("Comment 1", "Edit");
-    typeText("Changed");
+    typeComment("Changed");
 
     await pressButton("Cancel edit");
     await pressButton("Keep editing");
@@ -102,7 +102,7 @@ describe("editing", () => {
     server.on("PATCH /comments/:id", () => httpError(500, "internal_error"));
     await chooseAction("Comment 1", "Edit");
 
-    typeText("Changed");
+    typeComment("Changed");
     await pressButton("Save comment");
 
     expect(getRow("Changed").getByText("Edit not saved")).toBeOnTheScreen();

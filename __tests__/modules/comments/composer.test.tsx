@@ -10,13 +10,14 @@ import {
   pressRowButton,
   renderThread,
   sendComment,
-  typeText,
+  typeComment,
 } from "../../support/commentThread";
 import { createSession, dev, maya } from "../../support/factories";
-import { openIssueRow, pressButton } from "../../support/issueScreens";
+import { openIssueRow } from "../../support/issueScreens";
 import { chooseFile } from "../../support/media";
 import { createDeferredReply, httpError, networkError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const CREATE_ROUTE = "POST /issues/:id/comments";
 
@@ -51,7 +52,7 @@ describe("sending", () => {
 
   it("sends once for two taps within one render", async () => {
     const { server } = await renderThread();
-    typeText("On it");
+    typeComment("On it");
 
     act(() => {
       fireEvent.press(getSendButton());
@@ -65,7 +66,7 @@ describe("sending", () => {
   it("disables Send for white space", async () => {
     await renderThread();
 
-    typeText(" \n");
+    typeComment(" \n");
 
     expect(getSendButton()).toBeDisabled();
   });
@@ -73,7 +74,7 @@ describe("sending", () => {
   it("explains that a text is too long to send", async () => {
     await renderThread();
 
-    typeText("x".repeat(LIMITS.commentLength));
+    typeComment("x".repeat(LIMITS.commentLength));
 
     expect(screen.getByText(/too long for one comment/)).toBeOnTheScreen();
     expect(getSendButton()).toBeDisabled();
@@ -81,7 +82,7 @@ describe("sending", () => {
 
   it("disables Send while a file is uploading", async () => {
     const { server } = await renderThread();
-    typeText("Trace attached");
+    typeComment("Trace attached");
 
     server.on("POST /attachments", () => createDeferredReply().promise);
     await attachFile();
@@ -148,7 +149,7 @@ describe("a failed send", () => {
     await sendComment("On ti");
 
     await chooseAction("On ti", "Edit");
-    typeText("On it");
+    typeComment("On it");
     await pressButton("Save comment");
 
     expect(device.data.comments).toMatchObject([{ bodyHtml: "<p>On it</p>" }]);
@@ -200,10 +201,10 @@ describe("a failed send", () => {
 describe("mentions", () => {
   it("narrows the project's members as a name is typed", async () => {
     await renderThread();
-    typeText("@");
+    typeComment("@");
     expect(screen.getAllByRole("button", { name: /^Mention/ })).toHaveLength(2);
 
-    typeText("@kap");
+    typeComment("@kap");
 
     expect(screen.getByRole("button", { name: /^Mention/ })).toHaveTextContent(/Dev Kapoor/);
   });
@@ -215,7 +216,7 @@ describe("mentions", () => {
     ]);
 
     await chooseAction("@Dev Kapoor", "Edit");
-    typeText("Oh, @Dev Kapoor hi");
+    typeComment("Oh, @Dev Kapoor hi");
     await pressButton("Save comment");
 
     expect(data.comments[0].bodyHtml).toBe(`<p>Oh, ${mention} hi</p>`);
@@ -226,7 +227,7 @@ describe("drafts", () => {
   it("restores the text, mention, reply and file after a restart", async () => {
     const device = await renderThread([createComment(1)]);
     await pressButton(/^Reply to/);
-    typeText("@de");
+    typeComment("@de");
     await pressButton(/^Mention Dev/);
     await attachFile();
     await pressButton("Back");
@@ -245,7 +246,7 @@ describe("drafts", () => {
 
   it("is not shown on another issue", async () => {
     await renderThread();
-    typeText("Half a thought");
+    typeComment("Half a thought");
 
     await pressButton("Back");
     await openIssueRow("OPS-2");
@@ -255,7 +256,7 @@ describe("drafts", () => {
 
   it("is not shown to another account", async () => {
     const device = await renderThread();
-    typeText("Half a thought");
+    typeComment("Half a thought");
 
     device.data.user = dev;
     device.data.issues[0].assigneeId = dev.id;
@@ -276,7 +277,7 @@ describe("drafts", () => {
 
   it("returns after an edit of another comment", async () => {
     await renderThread([createComment(1, { authorId: maya.id })]);
-    typeText("Half a thought");
+    typeComment("Half a thought");
 
     await chooseAction("Comment 1", "Edit");
     await pressButton("Cancel edit");

@@ -6,13 +6,14 @@ import {
   createComment,
   renderThread,
   sendComment,
-  typeText,
+  typeComment,
 } from "../../support/commentThread";
 import { createAttachment, createSession, dev, maya } from "../../support/factories";
-import { openIssueRow, pressButton } from "../../support/issueScreens";
+import { openIssueRow } from "../../support/issueScreens";
 import { chooseFile, getUploadField } from "../../support/media";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const CREATE_ROUTE = "POST /issues/:id/comments";
 
@@ -39,7 +40,7 @@ it("saves an edit that is made while a retry is running", async () => {
   server.on(CREATE_ROUTE, (request) => reply.promise.then(() => storeComment(request)));
   await pressButton("Retry sending");
 
-  typeText("On it");
+  typeComment("On it");
   await pressButton("Save comment");
   reply.resolve();
   await advanceTime();

@@ -11,9 +11,10 @@ import {
   launchThread,
   renderThread,
 } from "../../support/commentThread";
-import { openIssueRow, pressButton } from "../../support/issueScreens";
+import { openIssueRow } from "../../support/issueScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const LIST_ROUTE = "GET /issues/:id/comments";
 const DELETED = { deleted: true, bodyHtml: "" };

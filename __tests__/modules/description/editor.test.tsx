@@ -3,17 +3,17 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { LIMITS } from "@/api/limits.generated";
 
 import { createAttachment, createSession } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { chooseFile, EXPIRED, loadEditorPage, openIssueWith } from "../../support/media";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const ROUTE = "PATCH /issues/:id";
 const ORIGINAL = "<p>Original</p>";
 const MINE = "<p>Mine</p>";
 
 async function openEditor() {
-  await pressByRole("Edit description");
+  await pressButton("Edit description");
   return loadEditorPage();
 }
 
@@ -46,7 +46,7 @@ describe("saving", () => {
   it("sends only the description and closes", async () => {
     const { server } = await typeDraft();
 
-    await pressByRole("Save");
+    await pressButton("Save");
 
     expect(getPatches(server)).toEqual([{ descriptionHtml: MINE }]);
     expect(queryEditor()).toBeNull();
@@ -56,7 +56,7 @@ describe("saving", () => {
     const { server, page } = await typeDraft();
     await page.setHtml(ORIGINAL);
 
-    await pressByRole("Save");
+    await pressButton("Save");
 
     expect(getPatches(server)).toEqual([]);
   });
@@ -64,10 +64,10 @@ describe("saving", () => {
   it("keeps the text for another attempt when the server fails", async () => {
     const { server } = await typeDraft();
     server.on(ROUTE, () => httpError(500, "internal_error"));
-    await pressByRole("Save");
+    await pressButton("Save");
     expect(screen.getByText("Couldn’t save. Your text is kept.")).toBeOnTheScreen();
 
-    await pressByRole("Save");
+    await pressButton("Save");
 
     expect(getPatches(server)).toEqual([{ descriptionHtml: MINE }, { descriptionHtml: MINE }]);
   });
@@ -76,7 +76,7 @@ describe("saving", () => {
     const { server, page } = await typeDraft();
     page.webView.postMessage.mockReset();
 
-    await pressByRole("Save");
+    await pressButton("Save");
     await advanceTime(2000);
 
     expect(getPatches(server)).toEqual([{ descriptionHtml: MINE }]);
@@ -86,7 +86,7 @@ describe("saving", () => {
     const { server, page } = await startEditing();
     await page.setHtml(`<p>${"a".repeat(LIMITS.descriptionLength)}</p>`);
 
-    await pressByRole("Save");
+    await pressButton("Save");
 
     expect(screen.getByText(/^That’s too long to save/)).toBeOnTheScreen();
     expect(getPatches(server)).toEqual([]);
@@ -106,7 +106,7 @@ describe("drafts", () => {
   it("closes without a question when nothing changed", async () => {
     await startEditing();
 
-    await pressByRole("Cancel");
+    await pressButton("Cancel");
 
     expect(queryEditor()).toBeNull();
   });
@@ -116,9 +116,9 @@ describe("drafts", () => {
     ["Discard", ORIGINAL],
   ])("after Cancel and %s, reopens with %s", async (choice, expectedHtml) => {
     await typeDraft();
-    await pressByRole("Cancel");
+    await pressButton("Cancel");
 
-    await pressByRole(choice);
+    await pressButton(choice);
 
     expect((await openEditor()).html).toBe(expectedHtml);
   });
@@ -128,7 +128,7 @@ describe("drafts", () => {
     server.on("POST /attachments", () => createDeferredReply().promise);
     await chooseFile("Insert file");
 
-    await pressByRole("Cancel");
+    await pressButton("Cancel");
 
     expect(
       screen.getByText(/Files that haven’t finished uploading won’t be kept/),
@@ -137,7 +137,7 @@ describe("drafts", () => {
 
   it("restores the draft after a restart", async () => {
     await restartApp(await typeDraft());
-    await pressByRole(/^OPS-1, /);
+    await pressButton(/^OPS-1, /);
 
     expect((await openEditor()).html).toBe(MINE);
   });
@@ -147,10 +147,10 @@ describe("drafts", () => {
     server.on(ROUTE, () => httpError(401, "unauthorized"));
     server.on("POST /auth/refresh", () => httpError(401, "unauthorized"));
     server.on("POST /auth/login", () => createSession());
-    await pressByRole("Save");
+    await pressButton("Save");
 
     fireEvent.changeText(screen.getByLabelText("Password"), "tessera-demo");
-    await pressByRole("Sign in");
+    await pressButton("Sign in");
     await advanceTime();
 
     expect((await loadEditorPage()).html).toBe(MINE);
@@ -187,16 +187,16 @@ describe("changes by someone else", () => {
     const device = await typeDraft();
     await changeOnServer(device, { descriptionHtml: "<p>Theirs</p>" });
 
-    await pressByRole("Save");
+    await pressButton("Save");
 
     expect(device.issue.descriptionHtml).toBe(MINE);
   });
 
   it("can continue from their version", async () => {
     await changeOnServer(await typeDraft(), { descriptionHtml: "<p>Theirs</p>" });
-    await pressByRole("View");
+    await pressButton("View");
 
-    await pressByRole("Discard mine and use theirs");
+    await pressButton("Discard mine and use theirs");
 
     expect((await loadEditorPage()).html).toBe("<p>Theirs</p>");
     expect(screen.queryByText("Changed by someone else")).toBeNull();

@@ -4,17 +4,15 @@ import * as Clipboard from "expo-clipboard";
 import { createIssue, dev } from "../../support/factories";
 import {
   editRemotely,
-  getButton,
   getPatchBodies,
   openIssueRow,
-  pressButton,
-  queryButton,
   selectFieldOption,
 } from "../../support/issueScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { pickDate } from "../../support/nativeControls";
 import { operationsWithTwoBoards } from "../../support/projects";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { getButton, pressButton, queryButton } from "../../support/userActions";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -3,15 +3,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createIssue } from "../../support/factories";
 import {
   editRemotely,
-  getButton,
   getPatchBodies,
   getTitleInput,
   goOffline,
   openIssueRow,
-  pressButton,
 } from "../../support/issueScreens";
 import { httpError } from "../../support/mockServer";
 import { renderApp, restartApp } from "../../support/renderApp";
+import { getButton, pressButton } from "../../support/userActions";
 
 const CONFLICT_WARNING = "Changed by someone else";
 

@@ -4,8 +4,9 @@ import { Linking } from "react-native";
 import { parseIssueUrl } from "@/utils/issueUrl";
 
 import { createIssue, createSession, dev } from "../../support/factories";
-import { getButton, openUrl, pressButton } from "../../support/issueScreens";
+import { openUrl } from "../../support/issueScreens";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { getButton, pressButton } from "../../support/userActions";
 
 const createIssues = () => [createIssue(42, { assigneeId: dev.id })];
 

@@ -3,15 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { PREFETCH_IDLE_DELAY_MS, PREFETCH_ISSUE_COUNT } from "@/store/offline/prefetch.listeners";
 
 import { createIssue, createIssueSummary, dev } from "../../support/factories";
-import {
-  editRemotely,
-  getButton,
-  goOffline,
-  openIssueRow,
-  openUrl,
-  pressButton,
-} from "../../support/issueScreens";
+import { editRemotely, goOffline, openIssueRow, openUrl } from "../../support/issueScreens";
 import { advanceTime, renderApp, restartApp } from "../../support/renderApp";
+import { getButton, pressButton } from "../../support/userActions";
 
 const links = [{ id: "link-2", relation: "blocks", issue: createIssueSummary(2) }];
 

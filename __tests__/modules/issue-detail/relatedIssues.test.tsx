@@ -1,15 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createIssue, createIssueSummary } from "../../support/factories";
-import {
-  getButton,
-  getPatchBodies,
-  openIssueRow,
-  pressButton,
-  queryButton,
-} from "../../support/issueScreens";
+import { getPatchBodies, openIssueRow } from "../../support/issueScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { getButton, pressButton, queryButton } from "../../support/userActions";
 
 const createLink = (relation, number) => ({
   id: `link-${number}`,

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { createIssue, dev, maya } from "../../support/factories";
-import { getListedKeys, getSectionCounts, pressByRole } from "../../support/issueList";
+import { getListedKeys, getSectionCounts } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import {
   advanceTime,
@@ -11,6 +11,7 @@ import {
   renderApp,
   restartApp,
 } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const createIssues = () => [
   createIssue(1, { dueDate: "2027-01-09" }),
@@ -37,7 +38,7 @@ it("starts with Done collapsed", async () => {
 it("keeps a collapsed section collapsed after a restart", async () => {
   const device = await renderApp({ issues: createIssues() });
 
-  await pressByRole("In progress, 2");
+  await pressButton("In progress, 2");
   await restartApp(device);
 
   expect(getListedKeys()).toEqual(["OPS-1"]);
@@ -103,7 +104,7 @@ it("loads the list on Try again after a server error", async () => {
   expect(screen.getByText("Couldn’t load your issues")).toBeOnTheScreen();
   device.server.on("GET /issues", () => ({ items: [createIssue(1)], nextCursor: null }));
 
-  await pressByRole("Try again");
+  await pressButton("Try again");
 
   expect(getListedKeys()).toEqual(["OPS-1"]);
 });

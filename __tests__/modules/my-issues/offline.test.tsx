@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 
 import { createIssue } from "../../support/factories";
-import { getListedKeys, pressByRole, runRowAction, typeSearch } from "../../support/issueList";
+import { getListedKeys, runRowAction, typeSearch } from "../../support/issueList";
 import { createDeferredReply } from "../../support/mockServer";
 import {
   advanceTime,
@@ -11,6 +11,7 @@ import {
   renderApp,
   restartApp,
 } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const createIssues = () => [
   createIssue(1, { title: "Straße" }),
@@ -62,9 +63,9 @@ it("searches the cached list", async () => {
 it("filters the cached list", async () => {
   await restartOffline();
 
-  await pressByRole("Filter");
-  await pressByRole("High");
-  await pressByRole("Show 1 issue");
+  await pressButton("Filter");
+  await pressButton("High");
+  await pressButton("Show 1 issue");
 
   expect(getListedKeys()).toEqual(["OPS-2"]);
 });

@@ -2,9 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 
 import { createIssue, operations } from "../../support/factories";
-import { getIssueRow, getSectionCounts, pressByRole, runRowAction } from "../../support/issueList";
+import { getIssueRow, getSectionCounts, runRowAction } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { pressButton, pressByRole } from "../../support/userActions";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -50,8 +51,8 @@ it("does not offer Start on a board without an in-progress column", async () => 
 it("names the issue and its new status in a toast", async () => {
   await renderTwoIssues();
 
-  await pressByRole("Status of OPS-1: To do");
-  await pressByRole("In review", "radio");
+  await pressButton("Status of OPS-1: To do");
+  await pressByRole("radio", "In review");
 
   expect(screen.getByText("OPS-1 moved to In review")).toBeOnTheScreen();
 });
@@ -60,7 +61,7 @@ it("moves the issue back on Undo", async () => {
   const { data } = await renderTwoIssues();
   await runRowAction("OPS-1", "Start");
 
-  await pressByRole("Undo");
+  await pressButton("Undo");
 
   expect(getSectionCounts()).toEqual([2, 0, 0]);
   expect(data.issues[0].columnId).toBe("column-todo");
@@ -69,8 +70,8 @@ it("moves the issue back on Undo", async () => {
 it("sends nothing when the current value is chosen again", async () => {
   const { server } = await renderTwoIssues();
 
-  await pressByRole("Status of OPS-1: To do");
-  await pressByRole("To do", "radio");
+  await pressButton("Status of OPS-1: To do");
+  await pressByRole("radio", "To do");
 
   expect(server.getRequests("PATCH /issues/:id")).toEqual([]);
 });
@@ -94,8 +95,8 @@ it("keeps the second of two quick edits when the first is rejected", async () =>
   );
   await runRowAction("OPS-1", "Start");
   await openRowMenu("OPS-1");
-  await pressByRole(/^Priority/);
-  await pressByRole("Highest", "radio");
+  await pressButton(/^Priority/);
+  await pressByRole("radio", "Highest");
 
   firstReply.resolve(httpError(400, "column_not_on_board"));
   await advanceTime();
@@ -109,7 +110,7 @@ it("sets the due date from the row's menu", async () => {
   const { data } = await renderTwoIssues();
   await openRowMenu("OPS-1");
 
-  await pressByRole(/^Due date/);
+  await pressButton(/^Due date/);
   fireEvent.press(screen.getByText("Tomorrow"));
   await advanceTime();
 
@@ -120,7 +121,7 @@ it("copies the key from the row's menu", async () => {
   await renderTwoIssues();
   await openRowMenu("OPS-2");
 
-  await pressByRole("Copy key");
+  await pressButton("Copy key");
 
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith("OPS-2");
 });

@@ -3,18 +3,16 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createIssue, maya } from "../../support/factories";
 import {
-  getButton,
   getPatchBodies,
   getTitleInput,
   goOffline,
   openIssueRow,
-  pressButton,
-  queryButton,
   selectFieldOption,
 } from "../../support/issueScreens";
 import { httpError } from "../../support/mockServer";
 import { operationsWithTwoBoards, projectWithoutBoards, website } from "../../support/projects";
 import { advanceTime, renderApp, restartApp } from "../../support/renderApp";
+import { getButton, pressButton, queryButton } from "../../support/userActions";
 
 const PROJECTS = [operationsWithTwoBoards, projectWithoutBoards, website];
 

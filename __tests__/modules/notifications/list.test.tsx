@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { fonts } from "@/styles/typography";
 
-import { createNotification, getUnreadBadge, openTab } from "../../support/accountScreens";
-import { pressByRole } from "../../support/issueList";
+import { createNotification, getUnreadBadge } from "../../support/accountScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { NOTIFICATION_PAGE_SIZE } from "../../support/notificationRoutes";
 import { advanceTime, createTestDevice, launchApp, restartApp } from "../../support/renderApp";
+import { openTab, pressButton } from "../../support/userActions";
 
 const READ_AT = "2027-01-01T00:00:00.000Z";
 
@@ -130,7 +130,7 @@ it("loads the list on Try again after an error", async () => {
   const page = { items: [createNotification(1)], nextCursor: null, unreadCount: 1 };
   server.on("GET /notifications", () => page);
 
-  await pressByRole("Try again");
+  await pressButton("Try again");
 
   expect(screen.getByText("Dev Kapoor mentioned you")).toBeOnTheScreen();
 });

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { IssueDetailScreen } from "@/modules/issue-detail/IssueDetailScreen";
 
-import { createNotification, getUnreadBadge, openTab } from "../../support/accountScreens";
+import { createNotification, getUnreadBadge } from "../../support/accountScreens";
 import { createIssue } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { NOTIFICATION_PAGE_SIZE } from "../../support/notificationRoutes";
 import { advanceTime, createTestDevice, launchApp } from "../../support/renderApp";
+import { openTab, pressButton } from "../../support/userActions";
 
 async function openNotifications(unreadCount) {
   const device = await createTestDevice({ issues: [createIssue(1)] });
@@ -29,7 +29,7 @@ it("opens the issue at the comment without waiting for the server", async () => 
   const { server } = await openNotifications(1);
   server.on("POST /notifications/:id/read", () => createDeferredReply().promise);
 
-  await pressByRole(/^Unread/);
+  await pressButton(/^Unread/);
 
   expect(screen.UNSAFE_getByType(IssueDetailScreen).props.route.params).toEqual({
     issueId: "issue-1",
@@ -40,8 +40,8 @@ it("opens the issue at the comment without waiting for the server", async () => 
 it("marks an opened notification read", async () => {
   const { data } = await openNotifications(2);
 
-  await pressByRole(/^Unread.* OPS-1 /);
-  await pressByRole("Back");
+  await pressButton(/^Unread.* OPS-1 /);
+  await pressButton("Back");
 
   expect(data.notifications.map(({ readAt }) => readAt !== null)).toEqual([true, false]);
   expect(getUnreadBadge()).toBe(1);
@@ -52,7 +52,7 @@ it("clears the badge at once on Mark all read, including pages that are not load
   server.on("POST /notifications/read", () => createDeferredReply().promise);
   expect(getUnreadBadge()).toBe(NOTIFICATION_PAGE_SIZE * 3);
 
-  await pressByRole("Mark all read");
+  await pressButton("Mark all read");
 
   expect(getUnreadBadge()).toBe(0);
 });
@@ -61,7 +61,7 @@ it("leaves unread what arrived after the list was shown", async () => {
   const { data, realtime } = await openNotifications(2);
   data.notifications.unshift(createNotification(0));
 
-  await pressByRole("Mark all read");
+  await pressButton("Mark all read");
   act(() => realtime.emit({ name: "notification:read", payload: {} }));
   await advanceTime();
 
@@ -73,7 +73,7 @@ it("restores the badge and says why when Mark all read is refused", async () => 
   const { server } = await openNotifications(2);
   server.on("POST /notifications/read", () => httpError(500, "internal_error"));
 
-  await pressByRole("Mark all read");
+  await pressButton("Mark all read");
 
   expect(getUnreadBadge()).toBe(2);
   expect(screen.getByText(/^Couldn’t mark as read/)).toBeOnTheScreen();

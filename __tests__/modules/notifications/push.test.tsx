@@ -3,8 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { FakePushService } from "../../../dev/FakePushService";
 import { createNotification, signOut, submitSignInForm } from "../../support/accountScreens";
 import { createIssue, createSession } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 const BANNER_NAME = "New notification, Dev Kapoor mentioned you, OPS-1 Issue 1";
 
@@ -43,7 +43,7 @@ it("unregisters at sign-out", async () => {
 it("opens the issue and marks the notification read when the banner is pressed", async () => {
   const { data } = await receivePush();
 
-  await pressByRole(BANNER_NAME);
+  await pressButton(BANNER_NAME);
 
   expect(screen.getByRole("button", { name: "Title: Issue 1" })).toBeOnTheScreen();
   expect(data.notifications[0].readAt).not.toBeNull();
@@ -52,7 +52,7 @@ it("opens the issue and marks the notification read when the banner is pressed",
 it("leaves the notification unread when the banner is dismissed", async () => {
   const { data } = await receivePush();
 
-  await pressByRole("Dismiss");
+  await pressButton("Dismiss");
 
   expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull();
   expect(data.notifications[0].readAt).toBeNull();

@@ -5,8 +5,8 @@ import { lightColors } from "@/styles/colors";
 import { fonts } from "@/styles/typography";
 
 import { createAttachment } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { createFileAttachment, getImageSources, openIssueWith } from "../../support/media";
+import { pressByRole } from "../../support/userActions";
 
 const showHtml = (descriptionHtml, attachments = []) =>
   openIssueWith({ descriptionHtml, attachments });
@@ -40,7 +40,7 @@ it.each([
 ])("passes the link %s to the system as %j", async (href, expectedCalls) => {
   await showHtml(`<p><a href="${href}">target</a></p>`, [createFileAttachment("plan")]);
 
-  await pressByRole("target", "link");
+  await pressByRole("link", "target");
 
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual(expectedCalls);
 });
@@ -48,7 +48,7 @@ it.each([
 it("says when a linked file has been removed", async () => {
   await showHtml('<p><a href="/attachments/plan">plan.pdf</a></p>');
 
-  await pressByRole("plan.pdf", "link");
+  await pressByRole("link", "plan.pdf");
 
   expect(screen.getByText("That file has been removed.")).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { openSecurity, serializeAppData, typeText } from "../../support/accountScreens";
-import { pressByRole } from "../../support/issueList";
+import { openSecurity, serializeAppData } from "../../support/accountScreens";
 import { httpError, networkError } from "../../support/mockServer";
 import { renderApp } from "../../support/renderApp";
+import { pressButton, typeText } from "../../support/userActions";
 
 const ROUTE = "POST /auth/password";
 
@@ -11,10 +11,10 @@ async function submitPasswordChange(currentPassword, newPassword, reply) {
   const device = await renderApp();
   device.server.on(ROUTE, () => reply);
   await openSecurity();
-  await pressByRole("Change password");
+  await pressButton("Change password");
   typeText("Current password", currentPassword);
   typeText("New password", newPassword);
-  await pressByRole("Save password");
+  await pressButton("Save password");
   return device;
 }
 
@@ -55,7 +55,7 @@ it.each([
 it("asks before dropping typed passwords", async () => {
   await submitPasswordChange("old password", "short");
 
-  await pressByRole("Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });

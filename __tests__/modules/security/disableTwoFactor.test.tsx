@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { openSecurity, typeText } from "../../support/accountScreens";
+import { openSecurity } from "../../support/accountScreens";
 import { maya } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { httpError } from "../../support/mockServer";
 import { renderApp, restartApp } from "../../support/renderApp";
+import { pressButton, typeText } from "../../support/userActions";
 
 const ROUTE = "POST /auth/2fa/disable";
 const USER = { ...maya, twoFactorEnabled: true };
@@ -13,14 +13,14 @@ async function openForm(password, reply) {
   const device = await renderApp({ user: USER });
   device.server.on(ROUTE, () => reply);
   await openSecurity();
-  await pressByRole("Turn off two-step verification");
+  await pressButton("Turn off two-step verification");
   typeText("Password", password);
   return device;
 }
 
 async function submitCode() {
   typeText("6-digit code", "123456");
-  await pressByRole("Turn off");
+  await pressButton("Turn off");
 }
 
 it("turns off with the password and a code", async () => {
@@ -35,9 +35,9 @@ it("turns off with the password and a code", async () => {
 it("accepts a recovery code in place of the code", async () => {
   const { server } = await openForm("my password");
 
-  await pressByRole("Use a recovery code");
+  await pressButton("Use a recovery code");
   typeText("Recovery code", "abcd-efgh-jkmn");
-  await pressByRole("Turn off");
+  await pressButton("Turn off");
 
   expect(server.getRequests(ROUTE)[0].body.code).toBe("abcd-efgh-jkmn");
 });

@@ -3,10 +3,10 @@ import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
-import { openSecurity, serializeAppData, typeText } from "../../support/accountScreens";
-import { pressByRole } from "../../support/issueList";
+import { openSecurity, serializeAppData } from "../../support/accountScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { pressButton, typeText } from "../../support/userActions";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -18,9 +18,9 @@ async function submitPassword(reply = SETUP) {
   const device = await renderApp();
   device.server.on("POST /auth/2fa/setup", () => reply);
   await openSecurity();
-  await pressByRole("Set up two-step verification");
+  await pressButton("Set up two-step verification");
   typeText("Password", "my password");
-  await pressByRole("Continue");
+  await pressButton("Continue");
   return device;
 }
 
@@ -48,7 +48,7 @@ it("shows the secret as a QR code and as text", async () => {
 it("copies the secret without spaces", async () => {
   await submitPassword();
 
-  await pressByRole("Copy key");
+  await pressButton("Copy key");
 
   expect(setStringAsync).toHaveBeenCalledWith(SECRET);
 });
@@ -57,7 +57,7 @@ it("opens the authenticator app, and says so if there is none", async () => {
   Linking.openURL.mockRejectedValueOnce(new Error("No activity found"));
   await submitPassword();
 
-  await pressByRole("Open authenticator app");
+  await pressButton("Open authenticator app");
 
   expect(Linking.openURL).toHaveBeenCalledWith(SETUP.otpauthUri);
   expect(screen.getByText(/^There’s no authenticator app/)).toBeOnTheScreen();
@@ -66,7 +66,7 @@ it("opens the authenticator app, and says so if there is none", async () => {
 it("stays off when the set-up is abandoned", async () => {
   await submitPassword();
 
-  await pressByRole("Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Two-step verification is off")).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ it("refuses a wrong code beside its field", async () => {
 it("shows the recovery codes and copies them one a line", async () => {
   await submitCode();
 
-  await pressByRole("Copy codes");
+  await pressButton("Copy codes");
 
   expect(screen.getAllByText(/^abcd-efgh/)).toHaveLength(10);
   expect(setStringAsync).toHaveBeenCalledWith(RECOVERY_CODES.join("\n"));
@@ -89,8 +89,8 @@ it("shows the recovery codes and copies them one a line", async () => {
 it("keeps the recovery codes when going back is cancelled", async () => {
   await submitCode();
 
-  await pressByRole("Back");
-  await pressByRole("Stay");
+  await pressButton("Back");
+  await pressButton("Stay");
 
   expect(screen.getByText(RECOVERY_CODES[0])).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ it("keeps the recovery codes when going back is cancelled", async () => {
 it("asks before going back while the recovery codes are being fetched", async () => {
   await submitCode(createDeferredReply().promise);
 
-  await pressByRole("Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Leave without your recovery codes?")).toBeOnTheScreen();
 });
@@ -106,9 +106,9 @@ it("asks before going back while the recovery codes are being fetched", async ()
 it("shows two-step verification as on in Security and Settings once the codes are saved", async () => {
   await submitCode();
 
-  await pressByRole("I’ve saved them");
+  await pressButton("I’ve saved them");
   expect(screen.getByText("Two-step verification is on")).toBeOnTheScreen();
-  await pressByRole("Back");
+  await pressButton("Back");
   expect(screen.getByText("Two-step on")).toBeOnTheScreen();
 });
 

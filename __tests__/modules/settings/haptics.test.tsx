@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { notificationAsync, selectionAsync } from "expo-haptics";
 
-import { openTab, signOut, submitSignInForm } from "../../support/accountScreens";
-import { pressByRole } from "../../support/issueList";
+import { signOut, submitSignInForm } from "../../support/accountScreens";
 import { httpError } from "../../support/mockServer";
 import { renderApp, restartApp } from "../../support/renderApp";
+import { openTab, pressByRole } from "../../support/userActions";
 
 async function switchHapticsOff() {
   const device = await renderApp();
   await openTab("Settings");
-  await pressByRole("Haptics", "switch");
+  await pressByRole("switch", "Haptics");
   return device;
 }
 
@@ -17,7 +17,7 @@ it("vibrates on a selection by default", async () => {
   await renderApp();
   await openTab("Settings");
 
-  await pressByRole("Comments", "switch");
+  await pressByRole("switch", "Comments");
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
 });
@@ -26,7 +26,7 @@ it("does not vibrate on a selection or an error once switched off", async () => 
   const { server } = await switchHapticsOff();
   server.on("POST /auth/login", () => httpError(400, "invalid_credentials"));
 
-  await pressByRole("Comments", "switch");
+  await pressByRole("switch", "Comments");
   await signOut();
   await submitSignInForm("maya");
 
@@ -39,7 +39,7 @@ it("stays off after a restart", async () => {
   await restartApp(await switchHapticsOff());
   await openTab("Settings");
 
-  await pressByRole("Comments", "switch");
+  await pressByRole("switch", "Comments");
 
   expect(screen.getByRole("switch", { name: "Haptics" })).not.toBeChecked();
   expect(selectionAsync).not.toHaveBeenCalled();
@@ -48,7 +48,7 @@ it("stays off after a restart", async () => {
 it("vibrates when switched on again", async () => {
   await switchHapticsOff();
 
-  await pressByRole("Haptics", "switch");
+  await pressByRole("switch", "Haptics");
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
 });

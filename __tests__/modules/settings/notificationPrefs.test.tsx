@@ -1,9 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab } from "../../support/accountScreens";
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp, restartApp } from "../../support/renderApp";
+import { openTab, pressButton, pressByRole } from "../../support/userActions";
 
 const PATCH_ROUTE = "PATCH /notification-prefs";
 
@@ -32,7 +31,7 @@ it.each([
   const { server } = await openSettings();
   server.on(PATCH_ROUTE, () => createDeferredReply().promise);
 
-  await pressByRole(label, "switch");
+  await pressByRole("switch", label);
 
   expect(getToggle(label)).not.toBeChecked();
   expect(server.getRequests(PATCH_ROUTE).map(({ body }) => body)).toEqual([{ [event]: false }]);
@@ -44,8 +43,8 @@ it("rolls back only the refused one of two overlapping changes", async () => {
   const replies = [firstReply.promise, { ...data.notificationPrefs, mentioned: false }];
   server.on(PATCH_ROUTE, () => replies.shift());
 
-  await pressByRole("Comments", "switch");
-  await pressByRole("Mentions", "switch");
+  await pressByRole("switch", "Comments");
+  await pressByRole("switch", "Mentions");
   firstReply.resolve(httpError(500, "internal_error"));
   await advanceTime();
 
@@ -56,7 +55,7 @@ it("rolls back only the refused one of two overlapping changes", async () => {
 
 it("shows the saved choices, disabled, after an offline restart", async () => {
   const device = await openSettings();
-  await pressByRole("Comments", "switch");
+  await pressByRole("switch", "Comments");
   device.server.isOffline = true;
 
   await restartApp(device);
@@ -73,7 +72,7 @@ it("loads the choices on Try again after an error", async () => {
   await openTab("Settings");
   server.on("GET /notification-prefs", () => data.notificationPrefs);
 
-  await pressByRole("Try again");
+  await pressButton("Try again");
 
   expect(getToggle("Comments")).toBeChecked();
 });

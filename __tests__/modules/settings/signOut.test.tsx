@@ -7,15 +7,13 @@ import { showToast } from "@/utils/toast";
 import {
   createNotification,
   getUnreadBadge,
-  openTab,
   signOut,
   submitSignInForm,
-  typeText,
 } from "../../support/accountScreens";
 import { createIssue, createSession, dev } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply } from "../../support/mockServer";
 import { createTestDevice, launchApp, renderApp, restartApp } from "../../support/renderApp";
+import { openTab, pressButton, typeText } from "../../support/userActions";
 
 const ACCOUNT_TEXTS = [
   "Confidential title",
@@ -37,9 +35,9 @@ async function renderUsedAccount() {
   device.data.notifications = [createNotification(1)];
   await AsyncStorage.setItem("settings", JSON.stringify({ lastBoardId: "board-platform" }));
   await launchApp(device);
-  await pressByRole(/^OPS-1\b/);
+  await pressButton(/^OPS-1\b/);
   typeText("Comment", "Confidential draft");
-  await pressByRole("Back");
+  await pressButton("Back");
   expect(await listStoredAccountTexts()).toEqual(ACCOUNT_TEXTS);
   return device;
 }
@@ -48,8 +46,8 @@ it("stays signed in when the confirmation is cancelled", async () => {
   const { adapters } = await renderApp();
   await openTab("Settings");
 
-  await pressByRole("Sign out");
-  await pressByRole("Cancel");
+  await pressButton("Sign out");
+  await pressButton("Cancel");
 
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
   expect(await adapters.tokenStorage.load()).not.toBeNull();
@@ -123,7 +121,7 @@ it("does not show the last account's draft to the next on the same issue", async
   server.on("POST /auth/login", () => createSession(dev, "2"));
 
   await submitSignInForm("dev");
-  await pressByRole(/^OPS-1\b/);
+  await pressButton(/^OPS-1\b/);
 
   expect(screen.getByLabelText("Comment")).toHaveTextContent("");
   expect(screen.queryByDisplayValue(/Confidential/)).toBeNull();

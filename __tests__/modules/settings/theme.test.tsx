@@ -5,9 +5,9 @@ import { Appearance, StyleSheet, useColorScheme } from "react-native";
 
 import { darkColors, lightColors } from "@/styles/colors";
 
-import { openTab, signOut } from "../../support/accountScreens";
-import { pressByRole } from "../../support/issueList";
+import { signOut } from "../../support/accountScreens";
 import { renderApp, restartApp } from "../../support/renderApp";
+import { openTab, pressButton, pressByRole } from "../../support/userActions";
 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
@@ -21,7 +21,7 @@ function getTextColor(text) {
 
 async function selectTheme(label) {
   await openTab("Settings");
-  await pressByRole(label, "radio");
+  await pressByRole("radio", label);
 }
 
 it("applies Dark at once, also to native views", async () => {
@@ -72,8 +72,8 @@ it("applies Dark to the status bar and the keyboard of a form", async () => {
   await renderApp();
   await selectTheme("Dark");
 
-  await pressByRole(/^Security/);
-  await pressByRole("Change password");
+  await pressButton(/^Security/);
+  await pressButton("Change password");
 
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe("light");
   expect(screen.getByLabelText("New password")).toHaveProp("keyboardAppearance", "dark");
@@ -83,7 +83,7 @@ it("applies Dark to sheets", async () => {
   await renderApp();
   await selectTheme("Dark");
 
-  await pressByRole("Sign out");
+  await pressButton("Sign out");
 
   expect(getTextColor("Sign out?")).toBe(darkColors.text);
 });

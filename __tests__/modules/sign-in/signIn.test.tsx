@@ -1,16 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createSession } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { httpError } from "../../support/mockServer";
 import { advanceTime, renderApp, restartApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 async function submitCredentials(loginReply) {
   const device = await renderApp({ user: null });
   device.server.on("POST /auth/login", () => loginReply);
   fireEvent.changeText(screen.getByLabelText("Email or username"), " maya ");
   fireEvent.changeText(screen.getByLabelText("Password"), "correct horse");
-  await pressByRole("Sign in");
+  await pressButton("Sign in");
   return device;
 }
 
@@ -34,7 +34,7 @@ it("names the administrator's contact for people without an account", async () =
 it("marks empty fields without sending a request", async () => {
   await renderApp({ user: null });
 
-  await pressByRole("Sign in");
+  await pressButton("Sign in");
 
   expect(screen.getByText("Enter your email or username.")).toBeOnTheScreen();
   expect(screen.getByText("Enter your password.")).toBeOnTheScreen();
@@ -84,10 +84,10 @@ it("returns to the password when the challenge has expired", async () => {
 
 it("signs in with a recovery code", async () => {
   await openCodeStep(createSession());
-  await pressByRole("Use a recovery code");
+  await pressButton("Use a recovery code");
 
   fireEvent.changeText(screen.getByLabelText("Recovery code"), "k7mq2-x9fd4");
-  await pressByRole("Verify");
+  await pressButton("Verify");
 
   expect(screen.getByRole("heading", { name: "My Issues" })).toBeOnTheScreen();
 });

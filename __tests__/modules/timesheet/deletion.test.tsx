@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime } from "../../support/renderApp";
 import { createTimeEntry } from "../../support/timeEntryRoutes";
+import { pressButton } from "../../support/userActions";
 import { expectWeekTotal, renderTimesheet } from "./support";
 
 const renderEntry = (fields = {}) =>
@@ -12,7 +12,7 @@ const renderEntry = (fields = {}) =>
 
 async function pressSwipeAction(label) {
   act(() => screen.UNSAFE_getByType(Swipeable).props.onSwipeableOpenStartDrag());
-  await pressByRole(label);
+  await pressButton(label);
 }
 
 it("opens the form from a swipe", async () => {
@@ -26,8 +26,8 @@ it("opens the form from a swipe", async () => {
 it("deletes an entry from its form", async () => {
   const { data } = await renderEntry();
 
-  await pressByRole(/Planning$/);
-  await pressByRole("Delete");
+  await pressButton(/Planning$/);
+  await pressButton("Delete");
 
   expect(data.timeEntries).toEqual([]);
   expectWeekTotal("0:00");
@@ -51,7 +51,7 @@ it("shows a deletion and its Undo before the server answers", async () => {
 
   await pressSwipeAction("Delete");
   expectWeekTotal("0:00");
-  await pressByRole("Undo");
+  await pressButton("Undo");
   expectWeekTotal("1:00");
 
   reply.resolve("");
@@ -63,7 +63,7 @@ it("stores the entry again on Undo", async () => {
   const { data } = await renderEntry();
   await pressSwipeAction("Delete");
 
-  await pressByRole("Undo");
+  await pressButton("Undo");
 
   expect(data.timeEntries).toMatchObject([{ date: "2027-01-11", minutes: 60, note: "Planning" }]);
 });
@@ -75,7 +75,7 @@ it("says why an Undo was refused", async () => {
   );
   await pressSwipeAction("Delete");
 
-  await pressByRole("Undo");
+  await pressButton("Undo");
 
   expect(screen.getByText(/^The entry wasn’t restored\. No time is left/)).toBeOnTheScreen();
   expectWeekTotal("0:00");
@@ -105,7 +105,7 @@ it("asks first, and offers no Undo, in a project that the user has left", async 
   await pressSwipeAction("Delete");
   expect(data.timeEntries).toHaveLength(1);
 
-  await pressByRole("Delete");
+  await pressButton("Delete");
 
   expect(data.timeEntries).toEqual([]);
   expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError, networkError } from "../../support/mockServer";
 import { pickDate } from "../../support/nativeControls";
 import { advanceTime } from "../../support/renderApp";
 import { createTimeEntry, storeTimeEntry } from "../../support/timeEntryRoutes";
+import { pressButton, pressByRole } from "../../support/userActions";
 import { expectWeekTotal, ON_WEBSITE, renderTimesheet } from "./support";
 
 const TODAY = "2027-01-14";
 
-const saveEntry = () => pressByRole("Save");
+const saveEntry = () => pressButton("Save");
 
 async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -18,12 +18,12 @@ async function typeText(label, text) {
 }
 
 async function startEntry(duration) {
-  await pressByRole("Add entry");
+  await pressButton("Add entry");
   await typeText("Duration", duration);
 }
 
 async function chooseDate(date) {
-  await pressByRole(/^Date,/);
+  await pressButton(/^Date,/);
   pickDate(date);
   await advanceTime();
 }
@@ -32,8 +32,8 @@ describe("a new entry", () => {
   it("is stored with its project, date, duration and note", async () => {
     const { data } = await renderTimesheet();
     await startEntry("1,5");
-    await pressByRole(/^Project,/);
-    await pressByRole("Website", "radio");
+    await pressButton(/^Project,/);
+    await pressByRole("radio", "Website");
     await chooseDate(new Date(2027, 0, 12));
     await typeText("Note", " Code review ");
 
@@ -47,8 +47,8 @@ describe("a new entry", () => {
   it("starts on the day whose bar was tapped", async () => {
     await renderTimesheet();
 
-    await pressByRole(/^Tuesday/, "radio");
-    await pressByRole("Add entry");
+    await pressByRole("radio", /^Tuesday/);
+    await pressButton("Add entry");
 
     expect(screen.getByRole("button", { name: "Date, Tue, Jan 12" })).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe("a new entry", () => {
   it("starts on the project of the newest entry", async () => {
     await renderTimesheet([createTimeEntry(2, ON_WEBSITE), createTimeEntry(1)]);
 
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
 
     expect(screen.getByRole("button", { name: "Project, Website" })).toBeOnTheScreen();
   });
@@ -95,9 +95,9 @@ describe("the duration", () => {
   });
 
   it("can be set with a preset", async () => {
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
 
-    await pressByRole("30 minutes");
+    await pressButton("30 minutes");
 
     expect(screen.getByLabelText("Duration")).toHaveDisplayValue("0:30");
   });
@@ -111,7 +111,7 @@ describe("the duration", () => {
   });
 
   it("is typed on a keyboard that has a colon", async () => {
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
 
     const expectedType = Platform.OS === "ios" ? "numbers-and-punctuation" : "visible-password";
     expect(screen.getByLabelText("Duration")).toHaveProp("keyboardType", expectedType);
@@ -144,7 +144,7 @@ describe("the daily limit", () => {
 
   it("does not count the entry that is being edited", async () => {
     await renderTimesheet([createTimeEntry(1, { minutes: 1200 })]);
-    await pressByRole("Operations, 20 hours");
+    await pressButton("Operations, 20 hours");
     await typeText("Duration", "24:00");
 
     await saveEntry();
@@ -196,19 +196,19 @@ describe("closing the form", () => {
   beforeEach(() => renderTimesheet());
 
   it("asks nothing when nothing was entered", async () => {
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
 
-    await pressByRole("Close");
+    await pressButton("Close");
 
     expect(screen.getByText("No time logged this week")).toBeOnTheScreen();
   });
 
   it("keeps typed text when the user declines to discard it", async () => {
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
     await typeText("Note", "Planning");
 
-    await pressByRole("Close");
-    await pressByRole("Keep editing");
+    await pressButton("Close");
+    await pressButton("Keep editing");
 
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Planning");
   });
@@ -216,8 +216,8 @@ describe("closing the form", () => {
   it("discards typed text when the user confirms", async () => {
     await startEntry("2");
 
-    await pressByRole("Close");
-    await pressByRole("Discard");
+    await pressButton("Close");
+    await pressButton("Discard");
 
     expectWeekTotal("0:00");
   });
@@ -226,7 +226,7 @@ describe("closing the form", () => {
 it("edits an entry of a project that the user has left", async () => {
   const entry = createTimeEntry(1, { projectId: "project-old", projectName: "Legacy" });
   const { data } = await renderTimesheet([entry]);
-  await pressByRole("Legacy, 1 hour");
+  await pressButton("Legacy, 1 hour");
   expect(screen.getByRole("button", { name: "Project, Legacy" })).toBeOnTheScreen();
   await typeText("Duration", "2");
 

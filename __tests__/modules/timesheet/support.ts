@@ -1,13 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { operations } from "../../support/factories";
-import { pressByRole } from "../../support/issueList";
 import { website } from "../../support/projects";
 import { createTestDevice, launchApp } from "../../support/renderApp";
+import { openTab } from "../../support/userActions";
 
 export const ON_WEBSITE = { projectId: website.id, projectKey: "WEB", projectName: "Website" };
-
-export const openTimesheetTab = () => pressByRole("Timesheet", "tab");
 
 /** Today is Thursday, 14 January 2027. addRoutes receives the device before the app is launched. */
 export async function renderTimesheet(timeEntries = [], addRoutes = (_device) => {}) {
@@ -16,7 +14,7 @@ export async function renderTimesheet(timeEntries = [], addRoutes = (_device) =>
   device.data.timeEntries = timeEntries;
   addRoutes(device);
   await launchApp(device);
-  await openTimesheetTab();
+  await openTab("Timesheet");
   return device;
 }
 

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
-import { pressByRole } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
 import { createTimeEntry } from "../../support/timeEntryRoutes";
-import { expectWeekTotal, ON_WEBSITE, openTimesheetTab, renderTimesheet } from "./support";
+import { openTab, pressButton } from "../../support/userActions";
+import { expectWeekTotal, ON_WEBSITE, renderTimesheet } from "./support";
 
 const createEntries = () => [
   createTimeEntry(1, { minutes: 90 }),
@@ -38,7 +38,7 @@ describe("the week selector", () => {
   it("shows the previous week", async () => {
     await renderTimesheet(createEntries());
 
-    await pressByRole("Previous week");
+    await pressButton("Previous week");
 
     expect(screen.getByText("Jan 4 – 10")).toBeOnTheScreen();
     expectWeekTotal("5:00");
@@ -46,10 +46,10 @@ describe("the week selector", () => {
 
   it("returns to today from any week", async () => {
     await renderTimesheet();
-    await pressByRole("Next week");
-    await pressByRole("Next week");
+    await pressButton("Next week");
+    await pressButton("Next week");
 
-    await pressByRole(/Back to this week$/);
+    await pressButton(/Back to this week$/);
 
     expect(screen.getByRole("radio", { name: /^Thursday, Jan 14/ })).toBeChecked();
   });
@@ -106,7 +106,7 @@ describe("states", () => {
   it("says why a user without projects cannot add an entry", async () => {
     await renderTimesheet([], ({ data }) => (data.projects = []));
 
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
 
     expect(screen.getByText(/^You need to be in a project/)).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe("after a restart offline", () => {
     const device = await renderTimesheet(createEntries());
     device.server.isOffline = true;
     await restartApp(device);
-    await openTimesheetTab();
+    await openTab("Timesheet");
   });
 
   it("shows the cached week", () => {
@@ -126,7 +126,7 @@ describe("after a restart offline", () => {
   });
 
   it("gives the reason in place of the form", async () => {
-    await pressByRole("Add entry");
+    await pressButton("Add entry");
 
     expect(screen.getByText(/^You’re offline\. You can make changes/)).toBeOnTheScreen();
     expect(screen.queryByLabelText("Duration")).toBeNull();
