@@ -61,3 +61,12 @@ test("tapping the active tab scrolls to the top", async ({ page }) => {
 
   await expect(getIssueRow(page, `OPS-${FIRST_COPY_NUMBER}`)).toBeInViewport();
 });
+
+test("the list mounts few rows while an issue covers it", async ({ page }) => {
+  await getIssueRow(page, `OPS-${FIRST_COPY_NUMBER}`).tap();
+  await expect(page.getByText("No comments yet")).toBeVisible();
+
+  const mountedRowCount = await page.getByLabel(/^Status of OPS-/).count();
+
+  expect(mountedRowCount).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});

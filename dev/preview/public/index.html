@@ -47,6 +47,11 @@
       .__expo_fast_refresh {
         display: none !important;
       }
+      /* On a phone a covered screen keeps its layout. Without one, FlashList mounts every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .phone-backdrop {
         flex: 1;
         display: grid;
