@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 
 import { createIssue, createSession, maya, operations } from "../support/factories";
@@ -81,3 +82,14 @@ it("retries a failed read once", async () => {
 
   expect(device.server.getRequests("GET /projects")).toHaveLength(2);
 });
+
+it.each(["settings", `account:${maya.id}:myIssues`])(
+  "restores the session when the stored %s cannot be parsed",
+  async (storageKey) => {
+    await AsyncStorage.setItem(storageKey, '{"truncated":');
+
+    await renderApp({ issues: [createIssue(1)] });
+
+    expect(getListedKeys()).toEqual(["OPS-1"]);
+  },
+);

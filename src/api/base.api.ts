@@ -3,7 +3,10 @@ import type { AxiosInstance, AxiosRequestConfig } from "axios";
 
 import { toApiError, type ApiError } from "./errors";
 
-type RequestArguments = Omit<AxiosRequestConfig, "data"> & { body?: unknown };
+export type RequestArguments = Omit<AxiosRequestConfig, "data"> & { body?: unknown };
+
+/** Options of a mutation whose caller takes the result, so that the store does not keep it. */
+export const UNTRACKED = { track: false };
 
 const UNUSED_DATA_LIFETIME_SECONDS = 300;
 

@@ -1,14 +1,27 @@
-import { create, isAxiosError, isCancel, type AxiosInstance } from "axios";
+import {
+  CanceledError,
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+} from "axios";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 type HttpClientOptions = {
   apiUrl: string;
   getAccessToken: () => string | undefined;
+  getUserId: () => string | undefined;
   /** Replaces rejectedToken. Resolves to false if the session has ended. */
   refreshAccessToken: (rejectedToken: string | undefined) => Promise<boolean>;
   onReachabilityChange: (isReachable: boolean) => void;
 };
+
+/** False while nobody is signed in: the server then refuses a private request by itself. */
+export function isOtherAccount(userId: string | undefined, currentUserId: string | undefined) {
+  return userId !== undefined && currentUserId !== undefined && userId !== currentUserId;
+}
 
 /** Creates the client that sends the access token, and repeats a request after refreshing it. */
 export function createHttpClient(options: HttpClientOptions) {
@@ -19,7 +32,15 @@ export function createHttpClient(options: HttpClientOptions) {
     paramsSerializer: { indexes: null },
   });
 
+  /** One account's reply must not reach the next, and its request must not be repeated as the next. */
+  function assertSameAccount({ userId }: AxiosRequestConfig) {
+    if (isOtherAccount(userId, options.getUserId())) {
+      throw new CanceledError(`userId ${userId} of the request is no longer signed in`);
+    }
+  }
+
   client.interceptors.request.use((config) => {
+    config.userId = options.getUserId();
     const accessToken = options.getAccessToken();
     if (accessToken) config.headers.setAuthorization(`Bearer ${accessToken}`);
     return config;
@@ -28,6 +49,7 @@ export function createHttpClient(options: HttpClientOptions) {
   client.interceptors.response.use(
     (response) => {
       options.onReachabilityChange(true);
+      assertSameAccount(response.config);
       return response;
     },
     async (error: unknown) => {
@@ -36,6 +58,7 @@ export function createHttpClient(options: HttpClientOptions) {
       options.onReachabilityChange(response !== undefined);
       if (response?.status !== 401 || !config || config.skipTokenRefresh) throw error;
 
+      assertSameAccount(config);
       const rejectedToken = config.headers.Authorization?.toString().replace("Bearer ", "");
       if (!(await options.refreshAccessToken(rejectedToken))) throw error;
       return client.request({ ...config, skipTokenRefresh: true });
@@ -49,5 +72,7 @@ declare module "axios" {
   interface AxiosRequestConfig {
     /** Treats a 401 as final. Set on the refresh itself and on the repeat that follows it. */
     skipTokenRefresh?: boolean;
+    /** The user who was signed in when the request was sent. */
+    userId?: string;
   }
 }

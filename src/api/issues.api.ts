@@ -1,3 +1,4 @@
+import { fetchAllPages } from "./fetchAllPages";
 import {
   generatedApi,
   type CountIssuesApiArg,
@@ -5,7 +6,6 @@ import {
   type IssueSort,
   type IssueSummary,
 } from "./generated";
-import { LIMITS } from "./limits.generated";
 
 /** The search, scope and filter parameters that lists and counts share. */
 export type IssueQuery = CountIssuesApiArg;
@@ -22,20 +22,9 @@ export const issuesApi = generatedApi
     endpoints: (build) => ({
       /** Loads all issues of one assignee, so that the device can search and sort them. */
       listAssignedIssues: build.query<IssueSummary[], string>({
-        queryFn: async (assigneeId, _api, _options, sendRequest) => {
-          const issues: IssueSummary[] = [];
-          let cursor: string | null = null;
-          do {
-            // No edit changes the creation order, so no row is skipped or repeated between pages.
-            const params = { assigneeId, sort: "created", limit: LIMITS.pageSize, cursor };
-            const { data, error } = await sendRequest({ url: "/issues", params });
-            if (error) return { error };
-            const page = data as IssuePage;
-            issues.push(...page.items);
-            cursor = page.nextCursor;
-          } while (cursor);
-          return { data: issues };
-        },
+        // No edit changes the creation order, so no row is skipped or repeated between pages.
+        queryFn: (assigneeId, _api, _options, sendRequest) =>
+          fetchAllPages<IssueSummary>(sendRequest, "/issues", { assigneeId, sort: "created" }),
         providesTags: ["IssueList"],
       }),
 

@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 
 import type { Adapters } from "@/adapters/types";
 import { baseApi } from "@/api/base.api";
-import { createHttpClient } from "@/api/httpClient";
+import { createHttpClient, isOtherAccount } from "@/api/httpClient";
 import { createTaskQueue } from "@/utils/taskQueue";
 
 import { addCommentListeners } from "./comments/comments.listeners";
@@ -15,12 +15,24 @@ import { addQueryCacheListeners } from "./offline/queryCache.listeners";
 import { addSliceStorageListeners } from "./offline/sliceStorage";
 import { rootReducer } from "./rootReducer";
 import { addSessionListeners } from "./session/session.listeners";
-import { selectAccessToken } from "./session/session.slice";
+import { selectAccessToken, selectCurrentUser } from "./session/session.slice";
 import { refreshSession } from "./session/session.thunks";
 import type { AppDispatch, RootState, Services } from "./types";
 
 export function createStore(adapters: Adapters) {
+  const enqueueTask = createTaskQueue();
   let runningRefresh: Promise<boolean> | undefined;
+
+  function getUserId(): string | undefined {
+    return selectCurrentUser(store.getState())?.id;
+  }
+
+  function enqueueRequest<Result>(key: string, sendRequest: () => Promise<Result>) {
+    const userId = getUserId();
+    return enqueueTask(key, async () =>
+      isOtherAccount(userId, getUserId()) ? null : sendRequest(),
+    );
+  }
 
   /** Requests that meet an expired token together share one refresh. */
   function refreshAccessToken(rejectedToken: string | undefined): Promise<boolean> {
@@ -33,17 +45,13 @@ export function createStore(adapters: Adapters) {
   const httpClient = createHttpClient({
     apiUrl: adapters.apiUrl,
     getAccessToken: (): string | undefined => selectAccessToken(store.getState()),
+    getUserId,
     refreshAccessToken,
     onReachabilityChange: (isReachable): void => {
       store.dispatch(reachabilityChanged(isReachable));
     },
   });
-  const services: Services = {
-    adapters,
-    httpClient,
-    enqueueRequest: createTaskQueue(),
-    refreshAccessToken,
-  };
+  const services: Services = { adapters, httpClient, enqueueRequest, refreshAccessToken };
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   addSessionListeners(listeners.startListening);

@@ -55,7 +55,7 @@ export const myIssuesSlice = createSlice({
   selectors: {
     selectActiveView: ({ savedViews, filter, sort }) =>
       savedViews.find((view) => view.sort === sort && isSameFilter(view.filter, filter)),
-    selectIsCustomised: ({ filter, sort }) =>
+    selectIsCustomized: ({ filter, sort }) =>
       countFilterValues(filter) > 0 || sort !== initialState.sort,
     selectCollapsedSections: ({ collapsedSections, filter }) =>
       countFilterValues(filter) > 0 ? collapsedSections.filtered : collapsedSections.unfiltered,
@@ -64,5 +64,5 @@ export const myIssuesSlice = createSlice({
 
 export const { filterChanged, sortChanged, collapsedSectionsChanged, viewSaved, viewDeleted } =
   myIssuesSlice.actions;
-export const { selectActiveView, selectCollapsedSections, selectIsCustomised } =
+export const { selectActiveView, selectCollapsedSections, selectIsCustomized } =
   myIssuesSlice.selectors;

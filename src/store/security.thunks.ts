@@ -1,3 +1,5 @@
+// Every request is untracked, which keeps passwords, secrets and recovery codes out of the store.
+import { UNTRACKED } from "@/api/base.api";
 import { toApiError, type RequestError } from "@/api/errors";
 import {
   generatedApi,
@@ -12,9 +14,6 @@ import type { AppThunk } from "./types";
 type RequestThunk<Data> = AppThunk<Promise<{ data?: Data; error?: RequestError }>>;
 
 const { endpoints } = generatedApi;
-
-/** Keeps passwords, the TOTP secret and the recovery codes out of the store. */
-const UNTRACKED = { track: false };
 
 /** These refusals mean that another device, or a request whose reply was lost, changed the state. */
 const adoptTwoFactorState =

@@ -7,7 +7,6 @@ import type {
 import type { AxiosInstance } from "axios";
 
 import type { Adapters } from "@/adapters/types";
-import type { createTaskQueue } from "@/utils/taskQueue";
 
 import type { RootState } from "./rootReducer";
 
@@ -17,8 +16,14 @@ export type { RootState };
 export type Services = {
   adapters: Adapters;
   httpClient: AxiosInstance;
-  /** Runs the requests about one record id in turn, so an older reply never overwrites a newer. */
-  enqueueRequest: ReturnType<typeof createTaskQueue>;
+  /**
+   * Runs the requests with one key, usually a record's id, in turn, so an older reply never
+   * overwrites a newer. Resolves to null, unsent, if another account has signed in by its turn.
+   */
+  enqueueRequest: <Result>(
+    key: string,
+    sendRequest: () => Promise<Result>,
+  ) => Promise<Result | null>;
   refreshAccessToken: (rejectedToken: string | undefined) => Promise<boolean>;
 };
 

@@ -30,16 +30,16 @@ export const EMPTY_FILTER: IssueFilter = {
 /** The assigneeId filter value that matches issues without an assignee. */
 export const UNASSIGNED = "unassigned";
 
-type IssuePredicate = (issue: IssueSummary) => boolean;
+export type IssuePredicate = (issue: IssueSummary) => boolean;
 
 export function countFilterValues(filter: IssueFilter): number {
   return FILTER_FIELDS.reduce((valueCount, field) => valueCount + filter[field].length, 0);
 }
 
 export function isSameFilter(first: IssueFilter, second: IssueFilter): boolean {
-  const serialiseValues = (values: string[]) => JSON.stringify([...values].sort());
+  const serializeValues = (values: string[]) => JSON.stringify([...values].sort());
   return FILTER_FIELDS.every(
-    (field) => serialiseValues(first[field]) === serialiseValues(second[field]),
+    (field) => serializeValues(first[field]) === serializeValues(second[field]),
   );
 }
 

@@ -1,12 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { PREFETCH_IDLE_DELAY_MS } from "@/store/offline/prefetch.listeners";
 import { describeIssue } from "@/utils/describeIssue";
 
 import { createIssue, dev, operations } from "../../support/factories";
 import { getListedKeys, getSectionCounts } from "../../support/issueList";
+import { editRemotely, openIssueRow } from "../../support/issueScreens";
 import { createDeferredReply } from "../../support/mockServer";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { pressByRole } from "../../support/userActions";
 
 // Each render of a row describes its issue once, so this spy counts the renders.
 jest.mock("@/utils/describeIssue", () => ({
@@ -67,19 +70,56 @@ it("renders only the changed issue's row again", async () => {
   expect(new Set(renderedKeys)).toEqual(new Set(["OPS-2"]));
 });
 
-it("keeps a change that arrives while an older list is still loading", async () => {
-  const device = await renderThreeIssues();
-  const staleIssues = device.data.issues;
-  const listReply = createDeferredReply();
-  device.server.on("GET /issues", () => listReply.promise);
-  act(() => device.realtime.connect());
-  await advanceTime();
-  await changeIssue(device, 2, { title: "Renamed" });
+describe("while an older list is still loading", () => {
+  /** Returns the function that delivers the list as it is now. */
+  async function startSlowRefetch({ data, realtime, server }) {
+    const items = JSON.parse(JSON.stringify(data.issues));
+    const reply = createDeferredReply();
+    server.on("GET /issues", () => reply.promise);
+    act(() => realtime.connect());
+    await advanceTime();
+    return async () => {
+      reply.resolve({ items, nextCursor: null });
+      await advanceTime();
+    };
+  }
 
-  listReply.resolve({ items: staleIssues, nextCursor: null });
-  await advanceTime();
+  it("keeps a change that arrives", async () => {
+    const device = await renderThreeIssues();
+    const finishRefetch = await startSlowRefetch(device);
+    await changeIssue(device, 2, { title: "Renamed" });
 
-  expect(screen.getByText("Renamed")).toBeOnTheScreen();
+    await finishRefetch();
+
+    expect(screen.getByText("Renamed")).toBeOnTheScreen();
+  });
+
+  it("keeps out an issue that is no longer accessible", async () => {
+    const device = await renderThreeIssues();
+    const finishRefetch = await startSlowRefetch(device);
+    device.data.issues.pop();
+    const payload = { issueId: "issue-3", projectId: "project-ops" };
+    act(() => device.realtime.emit({ name: "issue:updated", payload }));
+    await advanceTime();
+
+    await finishRefetch();
+
+    expect(getListedKeys()).toEqual(["OPS-1", "OPS-2"]);
+  });
+
+  it("keeps a follow that comes after a teammate's change", async () => {
+    const device = await renderThreeIssues();
+    device.server.on("PUT /issues/:id/watch", () => undefined);
+    await advanceTime(PREFETCH_IDLE_DELAY_MS);
+    await openIssueRow("OPS-2");
+    const finishRefetch = await startSlowRefetch(device);
+    await editRemotely(device, "issue-2", { title: "Renamed" });
+    await pressByRole("switch", "Follow");
+
+    await finishRefetch();
+
+    expect(screen.getByRole("switch", { name: "Follow" })).toBeChecked();
+  });
 });
 
 it("loads a column that an administrator added when an issue moves into it", async () => {

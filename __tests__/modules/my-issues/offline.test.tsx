@@ -110,3 +110,15 @@ it("keeps nothing of a project that I was removed from", async () => {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(storedEntries)).not.toContain("OPS-1");
 });
+
+it("keeps nothing of a project that I was removed from while the app was closed", async () => {
+  const device = await renderApp({ issues: createIssues() });
+  await advanceTime(10_000);
+  Object.assign(device.data, { projects: [], issues: [] });
+
+  await restartApp(device);
+  await advanceTime(5000);
+
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain("OPS-1");
+});

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createSession } from "../../support/factories";
-import { httpError } from "../../support/mockServer";
+import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp, restartApp } from "../../support/renderApp";
 import { pressButton } from "../../support/userActions";
 
@@ -90,4 +90,13 @@ it("signs in with a recovery code", async () => {
   await pressButton("Verify");
 
   expect(screen.getByRole("heading", { name: "My Issues" })).toBeOnTheScreen();
+});
+
+it("ignores the keyboard's Go key while a sign-in is running", async () => {
+  const { server } = await submitCredentials(createDeferredReply().promise);
+
+  fireEvent(screen.getByLabelText("Password"), "submitEditing");
+  await advanceTime();
+
+  expect(server.getRequests("POST /auth/login")).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { formatWeekRange, sumMinutes, summariseWeek } from "@/modules/timesheet/week";
+import { formatWeekRange, sumMinutes, summarizeWeek } from "@/modules/timesheet/week";
 import { getPaletteColor } from "@/styles/palette";
 
 import { createTimeEntry } from "../../support/timeEntryRoutes";
@@ -8,14 +8,14 @@ import { createTimeEntry } from "../../support/timeEntryRoutes";
 const PARAMETERS = { seed: 20270111, numRuns: 100 };
 const WEEK_START = "2027-01-11";
 
-describe("summariseWeek", () => {
+describe("summarizeWeek", () => {
   it.each([
     ["2026-10-19", "2026-10", [19, 20, 21, 22, 23, 24, 25]],
     ["2027-03-22", "2027-03", [22, 23, 24, 25, 26, 27, 28]],
   ])("has seven distinct days in Berlin's clock-change week of %s", (weekStart, month, days) => {
     setTimeZone("Europe/Berlin");
 
-    const dates = summariseWeek(weekStart, []).days.map(({ date }) => date);
+    const dates = summarizeWeek(weekStart, []).days.map(({ date }) => date);
 
     expect(dates).toEqual(days.map((day) => `${month}-${day}`));
   });
@@ -28,7 +28,7 @@ describe("summariseWeek", () => {
     });
     const property = fc.property(fc.array(entryFields), (fieldSets) => {
       const entries = fieldSets.map((fields, index) => createTimeEntry(index, fields));
-      const { minutes, days, projects } = summariseWeek(WEEK_START, entries);
+      const { minutes, days, projects } = summarizeWeek(WEEK_START, entries);
       const segments = days.flatMap((day) => day.projects);
       expect([days, projects, segments].map(sumMinutes)).toEqual([minutes, minutes, minutes]);
     });
@@ -39,14 +39,14 @@ describe("summariseWeek", () => {
     const projectIdSets = fc.uniqueArray(fc.uuid(), { maxLength: 30, size: "max" });
     const property = fc.property(projectIdSets, (projectIds) => {
       const entries = projectIds.map((projectId, index) => createTimeEntry(index, { projectId }));
-      const colors = summariseWeek(WEEK_START, entries).projects.map(({ color }) => color);
+      const colors = summarizeWeek(WEEK_START, entries).projects.map(({ color }) => color);
       expect(new Set(colors).size).toBe(projectIds.length);
     });
     fc.assert(property, PARAMETERS);
   });
 
   it("gives a project the colour of its badge when no other project has it", () => {
-    const [project] = summariseWeek(WEEK_START, [createTimeEntry(1)]).projects;
+    const [project] = summarizeWeek(WEEK_START, [createTimeEntry(1)]).projects;
 
     expect(project.color).toBe(getPaletteColor(project.id));
   });

@@ -2,7 +2,7 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 
 import { useGetServerInfoQuery } from "@/api/auth.api";
 import { RefreshableEmptyState } from "@/components/RefreshableEmptyState";
-import { composeEmail } from "@/utils/composeEmail";
+import { composeEmail } from "@/utils/openUrl";
 
 export function NoProjectsState() {
   const email = useGetServerInfoQuery().data?.adminContactEmail;

@@ -19,7 +19,7 @@ import { formatCount } from "@/utils/plural";
 
 import { EmptyIssueList } from "./EmptyIssueList";
 import { IssueSectionList } from "./IssueSectionList";
-import { countIssues, summariseOpenIssues } from "./issueSections";
+import { countIssues, summarizeOpenIssues } from "./issueSections";
 import { MyIssuesHeader } from "./MyIssuesHeader";
 import { createMyIssuesQuery, EMPTY_SEARCH } from "./myIssuesQuery";
 import { SavedViews } from "./SavedViews";
@@ -56,7 +56,7 @@ export function MyIssuesScreen() {
     if (!ownSections || matchCount === undefined) return undefined;
     if (!isLocal) return formatCount(matchCount, "issue");
     if (isFiltered || query.search) return `${matchCount} of ${countIssues(ownSections)}`;
-    return matchCount > 0 ? summariseOpenIssues(ownSections, today) : undefined;
+    return matchCount > 0 ? summarizeOpenIssues(ownSections, today) : undefined;
   }
 
   function renderContent() {

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
   filterChanged,
   selectActiveView,
-  selectIsCustomised,
+  selectIsCustomized,
   sortChanged,
   viewDeleted,
   viewSaved,
@@ -26,7 +26,7 @@ export function SavedViews() {
   const dispatch = useAppDispatch();
   const savedViews = useAppSelector((state) => state.myIssues.savedViews);
   const activeView = useAppSelector(selectActiveView);
-  const isCustomised = useAppSelector(selectIsCustomised);
+  const isCustomized = useAppSelector(selectIsCustomized);
   const [isNaming, setIsNaming] = useState(false);
 
   function applyView({ filter, sort }: SavedView) {
@@ -69,7 +69,7 @@ export function SavedViews() {
         <Chip
           label="Save this view"
           leading={<Plus size={16} color={colors.primary} />}
-          isDisabled={!isCustomised}
+          isDisabled={!isCustomized}
           onPress={() => setIsNaming(true)}
         />
       )}

@@ -52,7 +52,7 @@ export function countIssues(sections: IssueSection[]): number {
 }
 
 /** "5 open · 1 overdue". */
-export function summariseOpenIssues(sections: IssueSection[], today: string): string {
+export function summarizeOpenIssues(sections: IssueSection[], today: string): string {
   const openIssues = sections.flatMap((section) =>
     section.statusCategory === "done" ? [] : section.issues,
   );

@@ -1,6 +1,6 @@
 import Copy from "lucide-react-native/icons/copy";
 import ExternalLink from "lucide-react-native/icons/external-link";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import type { TwoFactorSetup } from "@/api/generated";
@@ -10,9 +10,12 @@ import { Text } from "@/components/Text";
 import { TwoFactorCodeForm } from "@/components/TwoFactorCodeForm";
 import { lightColors } from "@/styles/colors";
 import { copyText } from "@/utils/clipboard";
-import { showToast } from "@/utils/toast";
+import { openUrl } from "@/utils/openUrl";
 
 import { useStyles } from "./AuthenticatorStep.styles";
+
+const NO_AUTHENTICATOR_MESSAGE =
+  "There’s no authenticator app on this phone. Install one, or scan the code.";
 
 type AuthenticatorStepProps = {
   setup: TwoFactorSetup;
@@ -23,15 +26,6 @@ type AuthenticatorStepProps = {
 /** Groups of four characters, four groups a line. */
 function formatSecret(secret: string): string {
   return secret.replace(/.{16}(?=.)/g, "$&\n").replace(/.{4}(?=.)/g, "$& ");
-}
-
-function openAuthenticator(otpauthUri: string) {
-  Linking.openURL(otpauthUri).catch(() =>
-    showToast({
-      tone: "error",
-      message: "There’s no authenticator app on this phone. Install one, or scan the code.",
-    }),
-  );
 }
 
 export function AuthenticatorStep({ setup, onSubmit }: AuthenticatorStepProps) {
@@ -59,7 +53,7 @@ export function AuthenticatorStep({ setup, onSubmit }: AuthenticatorStepProps) {
         variant="soft"
         icon={ExternalLink}
         label="Open authenticator app"
-        onPress={() => openAuthenticator(setup.otpauthUri)}
+        onPress={() => openUrl(setup.otpauthUri, NO_AUTHENTICATOR_MESSAGE)}
       />
       <View style={styles.secretField}>
         <Text variant="metadataStrong" color="textSecondary">

@@ -3,27 +3,20 @@ import { useState } from "react";
 import { describeError } from "@/api/errors";
 import type { NotificationEvent, NotificationPrefs, NotificationPrefsPatch } from "@/api/generated";
 import { useGetNotificationPrefsQuery } from "@/api/notifications.api";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useAppDispatch } from "@/store/hooks";
 import { saveNotificationPrefs } from "@/store/notifications/notifications.thunks";
-import { createTaskQueue } from "@/utils/taskQueue";
 import { showToast } from "@/utils/toast";
 
 /** The server's preferences, with the changes that it has not answered yet applied. */
 export function useNotificationPrefs() {
   const dispatch = useAppDispatch();
-  const userId = useCurrentUser().id;
   const { data, error, isFetching, refetch } = useGetNotificationPrefsQuery();
   const [pendingPatches, setPendingPatches] = useState<NotificationPrefsPatch[]>([]);
-  // One request at a time, so that the last tap is also the last write.
-  const [enqueueRequest] = useState(createTaskQueue);
 
   async function changePref(event: NotificationEvent, isEnabled: boolean) {
     const patch = { [event]: isEnabled };
     setPendingPatches((patches) => [...patches, patch]);
-    const saveError = await enqueueRequest(userId, () =>
-      dispatch(saveNotificationPrefs(userId, patch)),
-    );
+    const saveError = await dispatch(saveNotificationPrefs(patch));
     setPendingPatches((patches) => patches.filter((other) => other !== patch));
     if (!saveError) return;
     showToast({ tone: "error", message: `Couldn’t save that. ${describeError(saveError)}` });

@@ -49,7 +49,7 @@ export function CredentialsStep({ form: { control, setFocus }, onSubmit }: Crede
         isPassword
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={() => onSubmit()}
+        onSubmitEditing={() => !isSubmitting && onSubmit()}
       />
       <Button label="Sign in" isLoading={isSubmitting} onPress={() => onSubmit()} />
       <NoAccountNote />

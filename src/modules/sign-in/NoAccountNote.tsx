@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useGetServerInfoQuery } from "@/api/auth.api";
 import { ActionLink } from "@/components/ActionLink";
 import { Text } from "@/components/Text";
-import { composeEmail } from "@/utils/composeEmail";
+import { composeEmail } from "@/utils/openUrl";
 
 import { useStyles } from "./NoAccountNote.styles";
 

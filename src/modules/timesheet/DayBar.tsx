@@ -3,20 +3,14 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useToday } from "@/hooks/useToday";
-import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 import { formatCalendarDate } from "@/utils/dates";
 
+import { COMPACT_TEXT } from "./compactText";
 import { useStyles } from "./DayBar.styles";
 import { describeDuration, formatDuration } from "./duration";
 import type { DaySummary } from "./week";
 
 type DayBarProps = { day: DaySummary; height: number; isSelected: boolean; onPress: () => void };
-
-const COMPACT_TEXT = {
-  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-};
 
 export function DayBar({ day, height, isSelected, onPress }: DayBarProps) {
   const styles = useStyles();

@@ -10,9 +10,9 @@ import { Touchable } from "@/components/Touchable";
 import { useHaptics } from "@/hooks/useHaptics";
 import { useToday } from "@/hooks/useToday";
 import { useColors } from "@/styles/theme";
-import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 import { addCalendarDays, getWeekStart } from "@/utils/dates";
 
+import { COMPACT_TEXT } from "./compactText";
 import { describeDuration, formatDuration } from "./duration";
 import { useStyles } from "./TimesheetHeader.styles";
 import { DAYS_PER_WEEK, formatWeekRange } from "./week";
@@ -22,12 +22,6 @@ type TimesheetHeaderProps = {
   /** Undefined until the week is loaded. */
   totalMinutes: number | undefined;
   onSelectDate: (date: string) => void;
-};
-
-const COMPACT_TEXT = {
-  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
 };
 
 export function TimesheetHeader({

@@ -22,7 +22,7 @@ import { TimesheetSkeleton } from "./TimesheetSkeleton";
 import { useDeleteEntry } from "./useDeleteEntry";
 import type { EntryTarget } from "./useEntryForm";
 import { useWeekEntries } from "./useWeekEntries";
-import { summariseWeek } from "./week";
+import { summarizeWeek } from "./week";
 import { WeekChart } from "./WeekChart";
 
 export function TimesheetScreen() {
@@ -40,7 +40,7 @@ export function TimesheetScreen() {
   const selectedDate = chosenDate ?? today;
   const weekStart = getWeekStart(selectedDate);
   const { entries, error, isFetching } = useWeekEntries(weekStart);
-  const week = useMemo(() => entries && summariseWeek(weekStart, entries), [entries, weekStart]);
+  const week = useMemo(() => entries && summarizeWeek(weekStart, entries), [entries, weekStart]);
 
   const selectDate = (date: string) => setChosenDate(date === today ? null : date);
 

@@ -18,7 +18,7 @@ const DURATION_PATTERNS = [
   new RegExp(`^()(\\d+) ?${MINUTE_UNIT}$`),
 ];
 
-function normaliseDuration(text: string) {
+function normalizeDuration(text: string) {
   // NFKC turns the full-width digits and colon of East Asian keyboards into ASCII.
   const plainText = text.normalize("NFKC").toLowerCase().replace(",", ".").replace(/\s+/g, " ");
   const trimmedText = plainText.trim();
@@ -29,7 +29,7 @@ function normaliseDuration(text: string) {
 
 /** Reads "1:30", "1.5", "1,5", "1h 30m" and "90m". The error is in the user's words. */
 export function parseDuration(text: string): ParsedDuration {
-  const duration = normaliseDuration(text);
+  const duration = normalizeDuration(text);
   if (duration === "") return { error: "Enter how long you worked." };
 
   const match = DURATION_PATTERNS.map((pattern) => pattern.exec(duration)).find(Boolean);

@@ -36,7 +36,7 @@ function sumProjectMinutes(entries: TimeEntry[], projectId: string) {
   return sumMinutes(entries.filter((entry) => entry.projectId === projectId));
 }
 
-function summariseProjects(entries: TimeEntry[]): ProjectTotal[] {
+function summarizeProjects(entries: TimeEntry[]): ProjectTotal[] {
   const namesById = new Map(entries.map((entry) => [entry.projectId, entry.projectName]));
   return [...assignDistinctColors([...namesById.keys()])]
     .map(([id, color]) => ({
@@ -49,8 +49,8 @@ function summariseProjects(entries: TimeEntry[]): ProjectTotal[] {
 }
 
 /** entries must belong to the week that begins on weekStart. */
-export function summariseWeek(weekStart: string, entries: TimeEntry[]): WeekSummary {
-  const projects = summariseProjects(entries);
+export function summarizeWeek(weekStart: string, entries: TimeEntry[]): WeekSummary {
+  const projects = summarizeProjects(entries);
 
   const days = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
     const date = addCalendarDays(weekStart, dayIndex);

@@ -1,3 +1,4 @@
+import { UNTRACKED } from "@/api/base.api";
 import { commentsApi } from "@/api/comments.api";
 import { toApiError, type ApiError } from "@/api/errors";
 import type { Comment } from "@/api/generated";
@@ -18,10 +19,9 @@ import {
 } from "./pendingCommentChanges.slice";
 
 const { endpoints, util } = commentsApi;
-const UNTRACKED = { track: false };
 
 export const refreshComment =
-  (issueId: string, commentId: string): AppThunk<Promise<void>> =>
+  (issueId: string, commentId: string): AppThunk<Promise<unknown>> =>
   (dispatch, _getState, { httpClient, enqueueRequest }) =>
     enqueueRequest(commentId, async () => {
       try {

@@ -1,3 +1,4 @@
+import { UNTRACKED } from "@/api/base.api";
 import type { Issue, IssuePatch, NewIssue } from "@/api/generated";
 import { issuesApi } from "@/api/issues.api";
 
@@ -26,7 +27,7 @@ function getUnsavedFields(storedIssue: Issue, newIssue: NewIssue): IssuePatch {
 export const createIssue =
   (newIssue: NewIssue): AppThunk<Promise<Issue>> =>
   async (dispatch) => {
-    const request = endpoints.createIssue.initiate({ newIssue }, { track: false });
+    const request = endpoints.createIssue.initiate({ newIssue }, UNTRACKED);
     const issue = await dispatch(request).unwrap();
     await dispatch(util.upsertQueryData("getIssue", { id: issue.id }, issue));
 

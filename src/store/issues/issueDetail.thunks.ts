@@ -1,13 +1,13 @@
+import { UNTRACKED } from "@/api/base.api";
 import { toApiError, type ApiError } from "@/api/errors";
 import type { Issue, IssueLink } from "@/api/generated";
 import { issuesApi } from "@/api/issues.api";
 
+import { writeOverRunningQueries } from "../connection.thunks";
 import type { AppThunk } from "../types";
 import { refreshIssue } from "./issues.thunks";
 
 const { endpoints, util } = issuesApi;
-
-const UNTRACKED = { track: false };
 
 /** Resolves to null once the server has confirmed the change, or to the error. */
 export type DetailChange = AppThunk<Promise<ApiError | null>>;
@@ -23,13 +23,12 @@ const changeDetail =
     enqueueRequest(issueId, async () => {
       try {
         await sendRequest();
-        // A running refetch may have been answered before this change.
+        // The caller shows the change until this resolves, so the refetch's reply never flashes.
         await dispatch(util.getRunningQueryThunk("getIssue", { id: issueId }));
-        dispatch(
-          util.updateQueryData("getIssue", { id: issueId }, (issue) => {
-            Object.assign(issue, getChangedFields(issue));
-          }),
-        );
+        const updateDetail = util.updateQueryData("getIssue", { id: issueId }, (issue) => {
+          Object.assign(issue, getChangedFields(issue));
+        });
+        dispatch(writeOverRunningQueries(() => dispatch(updateDetail)));
         return null;
       } catch (error) {
         dispatch(refreshIssue(issueId));

@@ -1,9 +1,11 @@
+import { UNTRACKED } from "@/api/base.api";
 import { toApiError, type ApiError } from "@/api/errors";
 import type { Issue, IssuePatch, IssueSummary } from "@/api/generated";
 import { issuesApi } from "@/api/issues.api";
 import { canResolveIssue } from "@/utils/catalog";
 
 import { selectCatalog } from "../catalog.selectors";
+import { writeOverRunningQueries } from "../connection.thunks";
 import type { AppThunk } from "../types";
 import {
   toIssueSummary,
@@ -21,21 +23,14 @@ export const receiveIssue =
   (issue: Issue): AppThunk =>
   (dispatch, getState) => {
     const summary = toIssueSummary(issue);
+    const isStillCurrent = () =>
+      (findCachedIssue(getState(), issue.id)?.updatedAt ?? "") <= issue.updatedAt;
     const writeIssue = () => {
       dispatch(writeIssueToLists(issue.id, summary));
       dispatch(writeIssueToDetails(issue));
     };
 
-    writeIssue();
-    // A query that is running now may have been answered before this change.
-    const runningQueries = dispatch(util.getRunningQueriesThunk());
-    if (runningQueries.length > 0) {
-      Promise.all(runningQueries).then(() => {
-        const cachedUpdatedAt = findCachedIssue(getState(), issue.id)?.updatedAt ?? "";
-        if (cachedUpdatedAt <= issue.updatedAt) writeIssue();
-      });
-    }
-
+    dispatch(writeOverRunningQueries(writeIssue, isStillCurrent));
     dispatch(issueConfirmed(summary));
     dispatch(util.invalidateTags(["IssueCounts"]));
     if (!canResolveIssue(selectCatalog(getState()), summary)) {
@@ -45,7 +40,7 @@ export const receiveIssue =
 
 /** Refetches one issue, without adding it to the issues that are kept for offline reading. */
 export const refreshIssue =
-  (issueId: string): AppThunk<Promise<void>> =>
+  (issueId: string): AppThunk<Promise<unknown>> =>
   (dispatch, _getState, { enqueueRequest, httpClient }) =>
     enqueueRequest(issueId, async () => {
       try {
@@ -53,7 +48,8 @@ export const refreshIssue =
         dispatch(receiveIssue(issue));
       } catch (error) {
         const isGone = toApiError(error).code === "not_found";
-        if (isGone) dispatch(writeIssueToLists(issueId, null));
+        const removeIssue = () => dispatch(writeIssueToLists(issueId, null));
+        if (isGone) dispatch(writeOverRunningQueries(removeIssue));
         const issueTag = { type: "Issue", id: issueId } as const;
         dispatch(util.invalidateTags([issueTag, "IssueCounts", isGone ? "Project" : "IssueList"]));
       }
@@ -72,7 +68,7 @@ export const editIssue =
       try {
         const request = endpoints.updateIssue.initiate(
           { id: issue.id, issuePatch: patch },
-          { track: false },
+          UNTRACKED,
         );
         const updatedIssue = await dispatch(request).unwrap();
         const confirmedIssue = getState().pendingEdits[issue.id]?.confirmed ?? issue;

@@ -1,8 +1,7 @@
 import type { IssueCounts, IssueSummary } from "@/api/generated";
+import type { IssuePredicate } from "@/utils/issueFilter";
 
 import type { PendingEdits } from "./pendingEdits.slice";
-
-type IssuePredicate = (issue: IssueSummary) => boolean;
 
 /** Returns the issue as it will be once its pending edits are confirmed. */
 export function overlayIssue<Issue extends IssueSummary>(

@@ -1,5 +1,6 @@
 import { nanoid } from "@reduxjs/toolkit";
 
+import { UNTRACKED } from "@/api/base.api";
 import type { RequestError } from "@/api/errors";
 import type { NotificationPrefsPatch } from "@/api/generated";
 import { notificationsApi } from "@/api/notifications.api";
@@ -10,8 +11,6 @@ import { applyRead } from "./applyRead";
 import { readSettled, readStarted, type NotificationRead } from "./pendingReads.slice";
 
 const { endpoints, util } = notificationsApi;
-
-const UNTRACKED = { track: false };
 
 /** A request that is running now may have been answered before the latest change. */
 export const waitForRunningPages = (): AppThunk<Promise<unknown>> => async (dispatch) =>
@@ -42,19 +41,20 @@ export const markRead =
     return error;
   };
 
-/** Resolves to the error if the server did not store patch. Does nothing once userId has left. */
+/** Resolves to the error if the server did not store patch. The last call is also the last write. */
 export const saveNotificationPrefs =
-  (userId: string, patch: NotificationPrefsPatch): AppThunk<Promise<RequestError | undefined>> =>
-  async (dispatch, getState) => {
-    const isSignedIn = () => selectCurrentUser(getState())?.id === userId;
-    if (!isSignedIn()) return;
+  (patch: NotificationPrefsPatch): AppThunk<Promise<RequestError | null>> =>
+  (dispatch, getState, { enqueueRequest }) =>
+    enqueueRequest("notificationPrefs", async () => {
+      const isSignedIn = () => selectCurrentUser(getState()) !== null;
+      if (!isSignedIn()) return null;
 
-    const { data, error } = await dispatch(
-      endpoints.updateNotificationPrefs.initiate({ notificationPrefsPatch: patch }, UNTRACKED),
-    );
-    await dispatch(util.getRunningQueryThunk("getNotificationPrefs", undefined));
-    if (!isSignedIn()) return;
+      const { data, error } = await dispatch(
+        endpoints.updateNotificationPrefs.initiate({ notificationPrefsPatch: patch }, UNTRACKED),
+      );
+      await dispatch(util.getRunningQueryThunk("getNotificationPrefs", undefined));
+      if (!isSignedIn()) return null;
 
-    if (data) dispatch(util.updateQueryData("getNotificationPrefs", undefined, () => data));
-    return error;
-  };
+      if (data) dispatch(util.updateQueryData("getNotificationPrefs", undefined, () => data));
+      return error ?? null;
+    });

@@ -1,8 +1,9 @@
 import { baseApi } from "@/api/base.api";
 import { toApiError } from "@/api/errors";
+import type { ListProjectsApiResponse } from "@/api/generated";
 import { projectsApi } from "@/api/projects.api";
 
-import { selectCatalog } from "../catalog.selectors";
+import { selectProjectsQuery } from "../catalog.selectors";
 import { resyncRequested } from "../connection.slice";
 import { selectCurrentUser } from "../session/session.slice";
 import type { AppThunk, RootState, StartListening } from "../types";
@@ -59,14 +60,16 @@ const storeQuery =
     if (entry?.data === undefined || selectCurrentUser(getState())?.id !== userId) return;
 
     const storage = createQueryStorage(userId);
-    if (entry.error && toApiError(entry.error).code === "not_found") await storage.remove(queryKey);
-    else
-      await storage.write(
-        queryKey,
-        entry.data,
-        PINNED_ENDPOINTS.includes(entry.endpointName ?? ""),
-      );
+    const isGone = toApiError(entry.error).code === "not_found";
+    const isPinned = PINNED_ENDPOINTS.includes(entry.endpointName ?? "");
+    await (isGone ? storage.remove(queryKey) : storage.write(queryKey, entry.data, isPinned));
   };
+
+async function readStoredProjects(state: RootState, queryKey: string) {
+  const user = selectCurrentUser(state);
+  if (!user) return undefined;
+  return (await createQueryStorage(user.id).read(queryKey)) as ListProjectsApiResponse | undefined;
+}
 
 export function addQueryCacheListeners(startListening: StartListening) {
   const scheduledQueryKeys = new Set<string>();
@@ -96,10 +99,14 @@ export function addQueryCacheListeners(startListening: StartListening) {
   // A user who is removed from a project must not keep its issues on the device.
   startListening({
     matcher: projectsApi.endpoints.listProjects.matchFulfilled,
-    effect: async (_action, { dispatch, getOriginalState, getState }) => {
-      const previousProjects = selectCatalog(getOriginalState()).projects;
-      const { projectsById } = selectCatalog(getState());
-      if (previousProjects.every((project) => projectsById.has(project.id))) return;
+    effect: async ({ meta, payload }, { dispatch, getOriginalState }) => {
+      const previousState = getOriginalState();
+      // At launch the server can answer before the stored projects have been restored.
+      const previousProjects =
+        selectProjectsQuery(previousState).data ??
+        (await readStoredProjects(previousState, meta.arg.queryCacheKey));
+      const projectIds = new Set(payload.items.map(({ id }) => id));
+      if (!previousProjects?.items.some(({ id }) => !projectIds.has(id))) return;
       dispatch(resyncRequested());
       await eraseQueryCaches();
     },

@@ -24,9 +24,14 @@ function getSliceKey(userId: string, sliceName: SliceName) {
   return `account:${userId}:${sliceName}`;
 }
 
+/** A value that cannot be read counts as missing. It would otherwise block every sign-in. */
 async function loadJson(key: string) {
-  const json = await AsyncStorage.getItem(key);
-  return json === null ? undefined : JSON.parse(json);
+  try {
+    const json = await AsyncStorage.getItem(key);
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
 }
 
 export async function loadSettings(): Promise<Partial<LocalSettings>> {

@@ -1,9 +1,9 @@
+import { UNTRACKED } from "@/api/base.api";
 import { toApiError, type ApiError } from "@/api/errors";
 import type { TimeEntry, TimeEntryPatch } from "@/api/generated";
 import { timeEntriesApi } from "@/api/timeEntries.api";
-import { createTaskQueue } from "@/utils/taskQueue";
 
-import { waitForRunningQueries } from "../connection.thunks";
+import { writeOverRunningQueries } from "../connection.thunks";
 import type { AppThunk } from "../types";
 import { applyChange } from "./applyChange";
 import {
@@ -20,9 +20,6 @@ type TimeEntryFields = Required<TimeEntryPatch>;
 type WriteThunk = AppThunk<Promise<ApiError | null>>;
 
 const EDITABLE_FIELDS = ["projectId", "date", "minutes", "note"] as const;
-const UNTRACKED = { track: false };
-
-const enqueueTask = createTaskQueue();
 
 const writeChangeToLists =
   (change: TimeEntryChange): AppThunk =>
@@ -42,13 +39,11 @@ const writeChangeToLists =
  */
 const sendWrite =
   (id: string, sendRequest: () => Promise<TimeEntry | null>): WriteThunk =>
-  (dispatch) =>
-    enqueueTask("timeEntries", async () => {
+  (dispatch, _getState, { enqueueRequest }) =>
+    enqueueRequest("timeEntries", async () => {
       try {
-        const writeChange = writeChangeToLists({ id, entry: await sendRequest() });
-        dispatch(writeChange);
-        // A query that is running now may have been answered before this change.
-        dispatch(waitForRunningQueries()).then(() => dispatch(writeChange));
+        const change = { id, entry: await sendRequest() };
+        dispatch(writeOverRunningQueries(() => dispatch(writeChangeToLists(change))));
         return null;
       } catch (error) {
         // A refusal usually means that the entries or the projects changed on the server.
