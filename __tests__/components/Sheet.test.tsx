@@ -2,6 +2,7 @@ import BottomSheet from "@gorhom/bottom-sheet";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { KeyboardEvents } from "react-native-keyboard-controller";
+import Toast from "react-native-toast-message";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
@@ -29,6 +30,14 @@ function StackedSheets({ onFilterClose = jest.fn(), onAssigneeClose = jest.fn() 
 }
 
 afterEach(() => jest.useRealTimers());
+
+it("hides a toast that would cover it", () => {
+  const hide = jest.spyOn(Toast, "hide");
+
+  renderComponent(<Sheet title="Filter" onClose={jest.fn()} />);
+
+  expect(hide).toHaveBeenCalledTimes(1);
+});
 
 it("exposes its content and footer to screen readers", () => {
   renderComponent(

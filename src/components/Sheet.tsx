@@ -1,6 +1,8 @@
 import { useContext, useId, useLayoutEffect } from "react";
 import { Keyboard } from "react-native";
 
+import { hideToast } from "@/utils/toast";
+
 import { SheetRegistryContext, type SheetProps } from "./sheetRegistry";
 
 /**
@@ -14,6 +16,8 @@ export function Sheet(props: SheetProps) {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // A toast is drawn above sheets, so it would cover their last rows.
+    hideToast();
     return () => registry.closeSheet(id);
   }, [registry, id]);
 

@@ -18,6 +18,8 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
+      // The library's default type would stay mounted as an invisible, unnamed button.
+      type="message"
       position="bottom"
       bottomOffset={getTabBarHeight(insets.bottom) + 12}
       animationConfig={{ type: "timing", duration }}

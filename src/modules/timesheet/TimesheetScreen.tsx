@@ -12,7 +12,7 @@ import { selectCatalog } from "@/store/catalog.selectors";
 import { selectIsOffline } from "@/store/connection.slice";
 import { useAppSelector } from "@/store/hooks";
 import { getWeekStart } from "@/utils/dates";
-import { hideToast, showToast } from "@/utils/toast";
+import { showToast } from "@/utils/toast";
 
 import { EntryList } from "./EntryList";
 import { getDefaultProjectId } from "./entryProjects";
@@ -45,11 +45,7 @@ export function TimesheetScreen() {
   const selectDate = (date: string) => setChosenDate(date === today ? null : date);
 
   function openForm(target: EntryTarget) {
-    runIfOnline(() => {
-      // A toast would cover the form's last field.
-      hideToast();
-      setFormTarget(target);
-    });
+    runIfOnline(() => setFormTarget(target));
   }
 
   function addEntry() {
