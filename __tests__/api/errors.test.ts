@@ -18,6 +18,10 @@ it.each([
   expect(toApiError(createAxiosError(response)).code).toBe(expectedCode);
 });
 
+it("reports a request that the end of the session aborted as unauthorized", () => {
+  expect(toApiError({ name: "AbortError", message: "Aborted" }).code).toBe("unauthorized");
+});
+
 it("never shows the server's technical message to the user", () => {
   const data = {
     code: "column_not_on_board",

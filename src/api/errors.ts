@@ -22,7 +22,7 @@ const USER_MESSAGES: Record<ApiErrorCode, string> = {
   duplicate_link: "Those issues are already linked.",
   forbidden: "Only its author can change that.",
   id_conflict: "That couldn’t be saved. Try again.",
-  internal_error: "The server had a problem. Nothing you saved has been lost.",
+  internal_error: "The server had a problem. Try again in a moment.",
   invalid_code: "That code isn’t right. Check it and try again.",
   invalid_credentials: "That email, username or password isn’t right.",
   invalid_password: "That password isn’t right.",
@@ -45,8 +45,14 @@ function hasKnownCode(value: unknown): value is ApiError {
   return typeof value.code === "string" && value.code in USER_MESSAGES;
 }
 
+/** The end of a session aborts every running request. */
+function isAbortError(error: unknown): boolean {
+  return (error as SerializedError | undefined)?.name === "AbortError";
+}
+
 /** Normalises anything that a request threw or returned as its error. */
 export function toApiError(error: unknown): ApiError {
+  if (isAbortError(error)) return { code: "unauthorized", message: "The request was aborted" };
   if (!isAxiosError(error)) {
     return hasKnownCode(error) ? error : { code: "internal_error", message: String(error) };
   }
