@@ -18,5 +18,12 @@ export const useStyles = createThemedStyles((colors) => ({
   headerAccessory: { marginTop: 12 },
   body: { flex: 1 },
   bodyContent: { paddingHorizontal: 20 },
-  footer: { gap: 8, paddingHorizontal: 20, paddingTop: 16 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingTop: 15,
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
+  },
+  footerBelowScroll: { borderTopColor: colors.border },
 }));

@@ -65,7 +65,7 @@ export function SheetContent({
           {action && <ActionLink {...action} />}
         </View>
         {subtitle ? (
-          <Text variant="metadata" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+          <Text variant="metadata" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
             {subtitle}
           </Text>
         ) : null}
@@ -77,7 +77,9 @@ export function SheetContent({
         <SheetScrollView {...scrollProps}>{children}</SheetScrollView>
       )}
       <View
-        style={footer ? styles.footer : undefined}
+        style={
+          footer ? [styles.footer, contentHeight > height && styles.footerBelowScroll] : undefined
+        }
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         {footer}

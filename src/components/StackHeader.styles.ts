@@ -1,13 +1,15 @@
 import { MIN_TARGET_SIZE } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 
-export const useStyles = createThemedStyles(() => ({
+export const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
     paddingHorizontal: 6,
-    paddingBottom: 8,
+    paddingBottom: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
   title: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
   centeredTitle: { flexShrink: 1 },

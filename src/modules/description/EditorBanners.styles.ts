@@ -1,5 +1,5 @@
 import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
-  banner: { marginHorizontal: 16, marginVertical: 4 },
+  banner: { marginHorizontal: 16, marginTop: 8 },
 }));
