@@ -79,7 +79,7 @@ describe("states", () => {
     expect(screen.getByText("Couldn’t load comments")).toBeOnTheScreen();
 
     device.server.on(LIST_ROUTE, () => ({ items: [createComment(1)], nextCursor: null }));
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(screen.getByText("Comment 1")).toBeOnTheScreen();
   });

@@ -196,7 +196,7 @@ describe("changes by someone else", () => {
     await changeOnServer(await typeDraft(), { descriptionHtml: "<p>Theirs</p>" });
     await pressButton("View");
 
-    await pressButton("Discard mine and use theirs");
+    await pressButton("Use their version");
 
     expect((await loadEditorPage()).html).toBe("<p>Theirs</p>");
     expect(screen.queryByText("Changed by someone else")).toBeNull();

@@ -66,13 +66,13 @@ it("shows the saved choices, disabled, after an offline restart", async () => {
   expect(getToggle("Haptics")).toBeEnabled();
 });
 
-it("loads the choices on Try again after an error", async () => {
+it("loads the choices on Retry after an error", async () => {
   const { data, server } = await renderApp();
   server.on("GET /notification-prefs", () => httpError(400, "validation_failed"));
   await openTab("Settings");
   server.on("GET /notification-prefs", () => data.notificationPrefs);
 
-  await pressButton("Try again");
+  await pressButton("Retry");
 
   expect(getToggle("Comments")).toBeChecked();
 });

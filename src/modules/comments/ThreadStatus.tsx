@@ -50,7 +50,7 @@ export function ThreadStatus({ isLoaded, isEmpty, isFetching, error, refetch }: 
         icon={TriangleAlert}
         title={isLoaded ? "Couldn’t refresh comments" : "Couldn’t load comments"}
         message={describeError(error)}
-        action={{ label: "Try again", onPress: refetch }}
+        action={{ label: "Retry", onPress: refetch }}
         style={styles.banner}
       />
     );

@@ -13,8 +13,8 @@ export function TheirVersionSheet({ issue, onAccept, onClose }: TheirVersionShee
       title="Their version"
       footer={
         <>
-          <Button label="Keep editing mine" onPress={onClose} />
-          <Button label="Discard mine and use theirs" variant="soft" onPress={onAccept} />
+          <Button label="Use their version" onPress={onAccept} />
+          <Button label="Keep editing mine" variant="soft" onPress={onClose} />
         </>
       }
       onClose={onClose}
