@@ -27,6 +27,8 @@ export function ActiveFilterChips({ filter, options, onChange }: ActiveFilterChi
   return (
     <View style={styles.bar}>
       <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
         style={styles.scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}

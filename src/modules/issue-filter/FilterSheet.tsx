@@ -96,6 +96,9 @@ export function FilterSheet({
       {listedField && (
         <MultiOptionSheet<string>
           title={FILTER_FIELD_LABELS[listedField]}
+          subtitle={
+            listedField === "assigneeId" ? `Showing: ${describeUsers(listedField)}` : undefined
+          }
           options={options[listedField]}
           selectedValues={filter[listedField]}
           onChange={(values) => changeField(listedField, values)}
