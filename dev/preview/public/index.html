@@ -39,9 +39,18 @@
       textarea {
         min-width: 0;
       }
+      /* A native icon keeps its size in a row. */
+      svg {
+        flex-shrink: 0;
+      }
       /* A native multiline input grows with its text. */
       textarea {
         field-sizing: content;
+      }
+      /* A browser scrolls a sheet's clipped containers to reveal a focused control. */
+      [role="dialog"],
+      [role="dialog"] > div {
+        overflow: clip !important;
       }
       /* Expo's refresh indicator would cover the first tab, also in screenshots. */
       .__expo_fast_refresh {
