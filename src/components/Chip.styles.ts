@@ -18,5 +18,6 @@ export const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.6 },
+  // Not faded, because a chip also shows a value, which must stay readable offline.
+  disabled: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
 }));

@@ -54,15 +54,15 @@ export function Chip({
       onPress={() => (onRemove ?? onPress)?.()}
       style={[
         styles.chip,
-        isTinted && { backgroundColor: colors[background], borderColor: colors[background] },
         isDisabled && styles.disabled,
+        isTinted && { backgroundColor: colors[background], borderColor: colors[background] },
         style,
       ]}
     >
       {leading}
       <Text
         variant={isEmphasized ? "chipStrong" : "chip"}
-        color={isTinted || isPlaceholder ? foreground : "text"}
+        color={isTinted || isPlaceholder || isDisabled ? foreground : "text"}
         numberOfLines={1}
         style={styles.label}
       >
