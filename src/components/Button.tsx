@@ -4,6 +4,7 @@ import { ActivityIndicator, View, type StyleProp, type ViewStyle } from "react-n
 import type { ColorName } from "@/styles/colors";
 import { getHitSlop } from "@/styles/metrics";
 import { useColors } from "@/styles/theme";
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "@/styles/typography";
 
 import { SMALL_BUTTON_HEIGHT, useStyles } from "./Button.styles";
 import { Text } from "./Text";
@@ -59,6 +60,7 @@ export function Button({
         <Text
           variant={isProminent ? "optionStrong" : "bodyStrong"}
           color={labelColor}
+          maxFontSizeMultiplier={size === "small" ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -15,7 +15,10 @@ type ListRowProps = {
   icon?: LucideIcon;
   value?: string;
   valueLeading?: ReactNode;
+  /** Moves below the label when both do not fit on one line. */
   trailing?: ReactNode;
+  /** Stays at the end of the row, so the label wraps beside it. */
+  control?: ReactNode;
   onPress?: () => void;
   tone?: Tone;
   isDisabled?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   value,
   valueLeading,
   trailing,
+  control,
   onPress,
   tone = "neutral",
   isDisabled,
@@ -62,6 +66,7 @@ export function ListRow({
         )}
         {trailing}
       </View>
+      {control}
       {hasChevron && (
         <View style={styles.chevron}>
           <ChevronRight size={18} color={colors[foreground]} />

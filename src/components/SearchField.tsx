@@ -3,6 +3,7 @@ import Search from "lucide-react-native/icons/search";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useColors } from "@/styles/theme";
+import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 
 import { useStyles } from "./SearchField.styles";
 import { TextInput, type TextInputProps } from "./TextInput";
@@ -31,6 +32,7 @@ export function SearchField({ variant = "surface", style, ...inputProps }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         placeholderTextColor={mutedColor}
         {...(isOnHeader && { selectionColor: mutedColor, cursorColor: colors.onHeader })}
         style={[styles.input, isOnHeader && styles.headerInput]}

@@ -11,6 +11,6 @@ export const useStyles = createThemedStyles(() => ({
     paddingBottom: 6,
   },
   caption: { minHeight: 40, paddingTop: 15 },
-  heading: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+  heading: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   title: { flexShrink: 1 },
 }));

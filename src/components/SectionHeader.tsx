@@ -18,7 +18,9 @@ type SectionHeaderProps = {
   count?: number | string;
   /** "caption" is the small grey heading of a form or a settings group. */
   variant?: "title" | "caption";
-  trailing?: ReactNode;
+  /** Follows the title, and moves below it when both do not fit on one line. */
+  badge?: ReactNode;
+  trailing?: string;
   action?: ActionLinkProps;
   isCollapsed?: boolean;
   /** Makes the whole header a button, so it excludes action. */
@@ -31,6 +33,7 @@ export function SectionHeader({
   title,
   count,
   variant = "title",
+  badge,
   trailing,
   action,
   isCollapsed = false,
@@ -53,14 +56,13 @@ export function SectionHeader({
           {title}
         </Text>
         {count !== undefined && <CountBadge label={String(count)} />}
+        {badge}
       </View>
-      {typeof trailing === "string" ? (
+      {trailing ? (
         <Text variant="bodyMedium" color="textSecondary" isTabular>
           {trailing}
         </Text>
-      ) : (
-        trailing
-      )}
+      ) : null}
     </>
   );
 

@@ -72,7 +72,7 @@ export function SwipeActions({ actions, recycleKey, isDisabled, children }: Swip
             <Text
               variant="pill"
               color={tones[tone].foreground}
-              numberOfLines={1}
+              style={styles.label}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {label}

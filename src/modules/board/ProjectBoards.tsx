@@ -8,6 +8,7 @@ import { ProjectBadge } from "@/components/ProjectBadge";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useColors } from "@/styles/theme";
+import { MAX_COMPACT_FONT_SCALE } from "@/styles/typography";
 import { formatCount } from "@/utils/plural";
 
 import type { BoardSelection } from "./boardSelection";
@@ -77,7 +78,11 @@ export function ProjectBoards({
             {project.name}
           </Text>
           {boards.length === 0 && (
-            <Text variant="metadataMedium" color="textSecondary">
+            <Text
+              variant="metadataMedium"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               No boards
             </Text>
           )}
@@ -89,7 +94,11 @@ export function ProjectBoards({
             onPress={onToggle}
             style={styles.toggle}
           >
-            <Text variant="metadataMedium" color="textSecondary">
+            <Text
+              variant="metadataMedium"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {formatCount(boards.length, "board")}
             </Text>
             <Chevron size={16} color={colors.textSecondary} />

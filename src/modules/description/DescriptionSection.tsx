@@ -25,7 +25,7 @@ export function DescriptionSection({ issue }: DescriptionSectionProps) {
     <View>
       <SectionHeader
         title="Description"
-        trailing={hasDraft && <Pill label="Unsaved draft" tone="warning" />}
+        badge={hasDraft && <Pill label="Unsaved draft" tone="warning" />}
         action={{
           label: actionLabel,
           accessibilityLabel: `${actionLabel} description`,

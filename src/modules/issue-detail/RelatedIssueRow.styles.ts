@@ -22,5 +22,7 @@ export const useStyles = createThemedStyles(() => ({
   },
   // The title moves to a line of its own when less than its flexBasis is left for it.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 160, fontSize: 14 },
+  // Relations differ in length, so without this the rows of one card would wrap differently.
+  titleBelowRelation: { flexBasis: "100%" },
   trailing: { position: "absolute", right: 0 },
 }));

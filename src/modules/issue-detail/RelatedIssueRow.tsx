@@ -40,7 +40,7 @@ export function RelatedIssueRow({ issue, relation, trailing }: RelatedIssueRowPr
           <Text variant="chip" color="textSecondary">
             {issue.key}
           </Text>
-          <Text numberOfLines={1} style={styles.title}>
+          <Text numberOfLines={1} style={[styles.title, relation && styles.titleBelowRelation]}>
             {issue.title}
           </Text>
         </View>

@@ -16,5 +16,6 @@ export const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
-  code: { fontFamily: MONOSPACE_FONT },
+  // Two columns on any phone, and one when the text is large.
+  code: { minWidth: "40%", textAlign: "center", fontFamily: MONOSPACE_FONT },
 }));

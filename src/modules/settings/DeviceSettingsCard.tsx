@@ -37,7 +37,7 @@ export function DeviceSettingsCard() {
       <ListRow
         icon={Vibrate}
         label="Haptics"
-        trailing={
+        control={
           <Toggle
             label="Haptics"
             value={settings.hapticsEnabled}

@@ -34,7 +34,7 @@ export function NotificationPrefsCard() {
         message={
           isOffline ? "They’ll appear when you’re back online." : "They still apply as before."
         }
-        action={isOffline ? undefined : { label: "Try again", onPress: refetch }}
+        action={isOffline ? undefined : { label: "Retry", onPress: refetch }}
       />
     );
   }
@@ -45,7 +45,7 @@ export function NotificationPrefsCard() {
           key={event}
           icon={NOTIFICATION_ICONS[event]}
           label={label}
-          trailing={
+          control={
             prefs ? (
               <Toggle
                 label={label}

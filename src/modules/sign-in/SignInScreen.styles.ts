@@ -4,7 +4,8 @@ import { createThemedStyles } from "@/styles/theme";
 export const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
-  brand: { gap: 6, paddingHorizontal: 28, paddingTop: 56, paddingBottom: 48 },
+  // It grows into spare height, so that a small phone still shows the whole form.
+  brand: { flexGrow: 1, maxHeight: 340, justifyContent: "center", gap: 6, padding: 24 },
   name: { marginTop: 16 },
   panel: {
     flexGrow: 1,

@@ -9,6 +9,6 @@ export const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.headerField,
   },
-  week: { flex: 1, alignItems: "center", justifyContent: "center" },
+  week: { flex: 1, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
   backHint: { flexDirection: "row", alignItems: "center", gap: 4 },
 }));
