@@ -1,6 +1,7 @@
 import { API_PATH } from "../dev/constants";
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { attachFiles, createImageFile, createTextFile } from "./support/attachments";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { swipe } from "./support/gestures";
 import { signIn } from "./support/session";
@@ -17,7 +18,7 @@ test("downloads a file with the name and bytes that were attached", async ({ pag
   const contentRequest = page
     .context()
     .waitForEvent("request", (request) => request.url().includes("/content?"));
-  await page.getByRole("button", { name: `Open ${file.name}` }).tap();
+  await tapButton(page, `Open ${file.name}`);
 
   const response = await page.request.get((await contentRequest).url());
   expect(await response.body()).toEqual(file.buffer);
@@ -32,7 +33,7 @@ test("attaches a HEIC photo without a MIME type as a file that opens", async ({ 
     { name: "IMG_0001.HEIC", mimeType: "", buffer },
   ]);
 
-  await expect(page.getByRole("button", { name: "Open IMG_0001.HEIC" })).toBeVisible();
+  await expect(getButton(page, "Open IMG_0001.HEIC")).toBeVisible();
 });
 
 test("explains a refusal of content that does not match its extension", async ({ page }) => {
@@ -49,8 +50,8 @@ test("pages through an issue's images in the viewer", async ({ page, createApi }
   await attachFiles(page, "Add attachment", "Photo library", [
     await createImageFile(page, api, "second.png"),
   ]);
-  await expect(page.getByRole("button", { name: "View second.png" })).toBeVisible();
-  await page.getByRole("button", { name: "View retry-graph.png" }).tap();
+  await expect(getButton(page, "View second.png")).toBeVisible();
+  await tapButton(page, "View retry-graph.png");
   const viewer = page.getByTestId("image-viewer");
 
   await swipe(viewer, "left");
@@ -70,6 +71,6 @@ test("loads an inline image whose URL has expired", async ({ page }) => {
 
   await signIn(page, DEMO_LOGINS.maya, "OPS-37");
 
-  const inlineImage = page.getByRole("button", { name: "View export-durations.png" }).first();
+  const inlineImage = getButton(page, "View export-durations.png").first();
   await expect(inlineImage.locator("img")).toHaveJSProperty("naturalWidth", 800);
 });

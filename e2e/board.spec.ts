@@ -1,10 +1,11 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
-import { getBoardTitle, getCard, getColumnTab, openBoard } from "./support/board";
+import { getBoardTitle, getCard, openBoard } from "./support/board";
+import { tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { longPress, swipe } from "./support/gestures";
+import { getTab } from "./support/navigation";
+import { REALTIME_TIMEOUT } from "./support/requests";
 import { signIn } from "./support/session";
-
-const REALTIME_TIMEOUT_MS = 5000;
 
 test("acceptance check 5: a move changes both counts, and another device sees it", async ({
   page,
@@ -14,23 +15,22 @@ test("acceptance check 5: a move changes both counts, and another device sees it
   await signIn(page, DEMO_LOGINS.maya);
   for (const devicePage of [otherPage, page]) {
     await openBoard(devicePage, "Website", "Marketing");
-    await expect(getColumnTab(devicePage, "To do")).toHaveAccessibleName("To do, 3 issues");
-    await expect(getColumnTab(devicePage, "Done")).toHaveAccessibleName("Done, 9 issues");
+    await expect(getTab(devicePage, "To do")).toHaveAccessibleName("To do, 3 issues");
+    await expect(getTab(devicePage, "Done")).toHaveAccessibleName("Done, 9 issues");
     await expect(getCard(devicePage, "WEB-119")).toBeVisible();
   }
 
   await longPress(getCard(page, "WEB-119"));
   await page.getByRole("radio", { name: "Done" }).tap();
 
-  const options = { timeout: REALTIME_TIMEOUT_MS };
   await Promise.all(
     [page, otherPage].flatMap((devicePage) => [
-      expect(getColumnTab(devicePage, "To do")).toHaveAccessibleName("To do, 2 issues", options),
-      expect(getColumnTab(devicePage, "Done")).toHaveAccessibleName("Done, 10 issues", options),
-      expect(getCard(devicePage, "WEB-119")).toBeHidden(options),
+      expect(getTab(devicePage, "To do")).toHaveAccessibleName("To do, 2 issues", REALTIME_TIMEOUT),
+      expect(getTab(devicePage, "Done")).toHaveAccessibleName("Done, 10 issues", REALTIME_TIMEOUT),
+      expect(getCard(devicePage, "WEB-119")).toBeHidden(REALTIME_TIMEOUT),
     ]),
   );
-  await getColumnTab(otherPage, "Done").tap();
+  await getTab(otherPage, "Done").tap();
   await expect(getCard(otherPage, "WEB-119")).toBeInViewport();
 });
 
@@ -38,14 +38,14 @@ test("acceptance check 6: a project opens on its first board, also after a resta
   page,
 }) => {
   await signIn(page, DEMO_LOGINS.maya);
-  await page.getByRole("tab", { name: "Board" }).tap();
+  await getTab(page, "Board").tap();
 
   await getBoardTitle(page).tap();
-  await page.getByRole("button", { name: "Operations", exact: true }).tap();
+  await tapButton(page, "Operations");
   await expect(getBoardTitle(page)).toHaveAccessibleName("Switch board: Operations, Platform");
 
   await page.reload();
-  await page.getByRole("tab", { name: "Board" }).tap();
+  await getTab(page, "Board").tap();
   await expect(getBoardTitle(page)).toHaveAccessibleName("Switch board: Operations, Platform");
   await expect(getCard(page, "OPS-42")).toBeVisible();
 });
@@ -53,13 +53,13 @@ test("acceptance check 6: a project opens on its first board, also after a resta
 test("a swipe on an empty column's background opens the next column", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya);
   await openBoard(page, "Operations", "Incidents");
-  await getColumnTab(page, "In review").tap();
+  await getTab(page, "In review").tap();
   const emptyTitle = page.getByRole("heading", { name: "No issues in this column" });
   await expect(emptyTitle).toBeInViewport({ ratio: 1 });
 
   await swipe(page.getByRole("tabpanel"), "left");
 
-  await expect(getColumnTab(page, "Done")).toHaveAttribute("aria-selected", "true");
-  await expect(getColumnTab(page, "Done")).toBeInViewport({ ratio: 1 });
+  await expect(getTab(page, "Done")).toHaveAttribute("aria-selected", "true");
+  await expect(getTab(page, "Done")).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole("tabpanel", { name: "Done" })).toBeInViewport({ ratio: 0.99 });
 });

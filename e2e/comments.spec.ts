@@ -15,10 +15,12 @@ import {
   scrollToComments,
   sendComment,
 } from "./support/comments";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { getTab } from "./support/navigation";
+import { REALTIME_TIMEOUT } from "./support/requests";
 import { signIn } from "./support/session";
 
-const LIVE_TIMEOUT = { timeout: 5000 };
 const ISSUE_ID = getSampleId("issue", "WEB-112");
 
 async function listComments(api: ApiClient) {
@@ -37,14 +39,14 @@ test("acceptance check 8: a mention notifies the teammate and not the author", a
 }) => {
   await signIn(page, DEMO_LOGINS.maya, "WEB-112");
   const { page: teammatePage } = await openDevice(DEMO_LOGINS.priya);
-  await teammatePage.getByRole("tab", { name: /^Notifications/ }).tap();
+  await getTab(teammatePage, "Notifications").tap();
 
   await getComposer(page).pressSequentially("Ready for review @pri");
-  await page.getByRole("button", { name: /^Mention Priya Shah/ }).tap();
+  await tapButton(page, /^Mention Priya Shah/);
   await page.keyboard.type("thanks");
   await getSendButton(page).tap();
 
-  await teammatePage.getByRole("button", { name: /Maya Okafor mentioned you, WEB-112/ }).tap();
+  await tapButton(teammatePage, /Maya Okafor mentioned you, WEB-112/);
   await expect(getComment(teammatePage, "Ready for review @Priya Shah thanks")).toBeInViewport();
   expect(await listNotificationEvents(await createApi(DEMO_LOGINS.maya))).toEqual([]);
 });
@@ -58,9 +60,9 @@ test("opens a notification at its comment among 1,000, highlighted", async ({
   await postComment(api, ISSUE_ID, { bodyHtml: "<p>The comment to find</p>" });
   await insertComments(backend, "WEB-112", 1000);
   await signIn(page, DEMO_LOGINS.maya);
-  await page.getByRole("tab", { name: /^Notifications/ }).tap();
+  await getTab(page, "Notifications").tap();
 
-  await page.getByRole("button", { name: /Dev Kapoor commented.*WEB-112/ }).tap();
+  await tapButton(page, /Dev Kapoor commented.*WEB-112/);
 
   const comment = getComment(page, "The comment to find");
   await expect(comment.getByTestId("comment-highlight")).toBeInViewport();
@@ -75,20 +77,20 @@ test("acceptance check 9: a comment's image zooms and its video plays full scree
   await signIn(page, DEMO_LOGINS.maya, "OPS-42");
   await scrollToComments(page);
 
-  await page.getByRole("button", { name: "View provider-timeouts.png" }).tap();
+  await tapButton(page, "View provider-timeouts.png");
   const image = page.getByTestId("image-viewer").getByRole("img", { name: /provider-timeouts/ });
   await expect(image).not.toHaveJSProperty("naturalWidth", 0);
   await image.dblclick();
   await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(390);
-  await page.getByRole("button", { name: "Close" }).tap();
+  await tapButton(page, "Close");
 
-  await page.getByRole("button", { name: "Play retry-replay.mp4" }).tap();
+  await tapButton(page, "Play retry-replay.mp4");
   const player = page.getByTestId("video-player");
   const getPlaybackSeconds = () =>
     player.locator("video").evaluate((video: HTMLVideoElement) => video.currentTime);
   await expect.poll(getPlaybackSeconds).toBeGreaterThan(0);
   expect(await player.boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
-  await page.getByRole("button", { name: "Close" }).tap();
+  await tapButton(page, "Close");
   await expect(page.locator("video")).toHaveCount(0);
 });
 
@@ -101,23 +103,23 @@ test("shows a new, reacted, edited and deleted comment on a second device", asyn
   await expect(otherPage.getByText("No comments yet")).toBeVisible();
 
   await sendComment(page, "First version");
-  await expect(getComment(otherPage, "First version")).toBeVisible(LIVE_TIMEOUT);
+  await expect(getComment(otherPage, "First version")).toBeVisible(REALTIME_TIMEOUT);
 
-  await otherPage.getByRole("button", { name: "Add reaction" }).tap();
-  await otherPage.getByRole("button", { name: "React with ❤️" }).tap();
-  await expect(page.getByRole("button", { name: "❤️ 1 reaction" })).toBeVisible(LIVE_TIMEOUT);
+  await tapButton(otherPage, "Add reaction");
+  await tapButton(otherPage, "React with ❤️");
+  await expect(getButton(page, "❤️ 1 reaction")).toBeVisible(REALTIME_TIMEOUT);
 
   await openCommentActions(page, "First version");
-  await page.getByRole("button", { name: "Edit", exact: true }).last().tap();
+  await tapButton(page, "Edit");
   await getComposer(page).fill("Second version");
-  await page.getByRole("button", { name: "Save comment" }).tap();
-  await expect(getComment(otherPage, "Second version")).toContainText("edited", LIVE_TIMEOUT);
+  await tapButton(page, "Save comment");
+  await expect(getComment(otherPage, "Second version")).toContainText("edited", REALTIME_TIMEOUT);
 
   await openCommentActions(page, "Second version");
-  await page.getByRole("button", { name: "Delete" }).tap();
+  await tapButton(page, "Delete");
   await expect(page.getByText("Delete this comment?")).toBeVisible();
-  await page.getByRole("button", { name: "Delete" }).last().tap();
-  await expect(otherPage.getByText("No comments yet")).toBeVisible(LIVE_TIMEOUT);
+  await tapButton(page, "Delete");
+  await expect(otherPage.getByText("No comments yet")).toBeVisible(REALTIME_TIMEOUT);
 });
 
 test("shows markup as typed, and a typed address as a link", async ({ page }) => {
@@ -141,7 +143,7 @@ test("notifies only the picked one of two namesakes, and nobody for an email add
   await signIn(page, DEMO_LOGINS.maya, "WEB-112");
 
   await getComposer(page).pressSequentially("Mail jonas@example.com, @o’b");
-  await page.getByRole("button", { name: "Mention Pat O'Brien, sam" }).tap();
+  await tapButton(page, "Mention Pat O'Brien, sam");
   await getSendButton(page).tap();
   await expect(getComment(page, "@Pat O'Brien")).toContainText("now");
 
@@ -161,7 +163,7 @@ test("keeps a failed comment and its file over a restart, and a retry posts it",
   await expect(page.getByText("Not sent")).toBeVisible();
 
   await signIn(page, DEMO_LOGINS.maya, "WEB-112");
-  await page.getByRole("button", { name: "Retry sending" }).tap();
+  await tapButton(page, "Retry sending");
 
   const api = await createApi(DEMO_LOGINS.maya);
   await expect
@@ -185,7 +187,7 @@ test("keeps the caret, the mention picker and Send visible above a small phone's
   const getHiddenHeightBelow = (input: HTMLElement) =>
     input.scrollHeight - input.scrollTop - input.clientHeight;
   expect(await composer.evaluate(getHiddenHeightBelow)).toBeLessThan(16);
-  await expect(page.getByRole("button", { name: /^Mention/ }).first()).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, /^Mention/).first()).toBeInViewport({ ratio: 1 });
   await expect(getSendButton(page)).toBeInViewport({ ratio: 1 });
   await getSendButton(page).tap();
   await expect(getComment(page, "six @")).toBeVisible();

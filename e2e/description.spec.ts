@@ -3,34 +3,30 @@ import type { Page } from "@playwright/test";
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getSampleId } from "../dev/sample-data/sample-id";
 import type { ApiClient } from "./support/api-client";
+import { attachFiles, createImageFile, createTextFile } from "./support/attachments";
+import { getButton, tapButton } from "./support/controls";
 import {
-  attachFiles,
-  createImageFile,
   createRichDescription,
-  createTextFile,
   getEditor,
   openEditor,
   saveDescription,
-} from "./support/attachments";
+} from "./support/description";
 import { expect, test } from "./support/fixtures";
 import { openIssue } from "./support/navigation";
+import { getIssuePath } from "./support/requests";
 import { signIn } from "./support/session";
 
 const IMAGE_ID = getSampleId("attachment", "export-durations.png");
 const FILE_ID = getSampleId("attachment", "rollout-plan.pdf");
 
 async function openEditorWith(page: Page, api: ApiClient, descriptionHtml: string) {
-  await api.patch(`/issues/${getSampleId("issue", "OPS-37")}`, { descriptionHtml });
+  await api.patch(getIssuePath("OPS-37"), { descriptionHtml });
   await signIn(page, DEMO_LOGINS.maya, "OPS-37");
   await openEditor(page);
 }
 
 async function getDescription(api: ApiClient) {
   return (await api.getIssue("OPS-37")).descriptionHtml;
-}
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).tap();
 }
 
 test("keeps all markup that the server admits when a word is appended", async ({
@@ -81,10 +77,7 @@ test("formats text with the toolbar", async ({ page, createApi }) => {
   await openEditorWith(page, api, "");
   async function typeWithFormat(buttonName: string, text: string) {
     await tapButton(page, buttonName);
-    await expect(page.getByRole("button", { name: buttonName })).toHaveAttribute(
-      "aria-selected",
-      "true",
-    );
+    await expect(getButton(page, buttonName)).toHaveAttribute("aria-selected", "true");
     await expect(getEditor(page)).toBeFocused();
     await page.keyboard.type(text);
   }

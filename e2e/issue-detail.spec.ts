@@ -1,7 +1,6 @@
-import type { Page } from "@playwright/test";
-
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getSampleId } from "../dev/sample-data/sample-id";
+import { getButton, getOfflineBanner, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
   getTitleButton,
@@ -9,16 +8,11 @@ import {
   selectFieldOption,
   waitUntilStored,
 } from "./support/issue-screens";
-import { signIn } from "./support/session";
+import { getIssueRow } from "./support/my-issues";
+import { signIn, submitSignInForm } from "./support/session";
 
 const ISSUE_ID = getSampleId("issue", "OPS-42");
 const TITLE = "Invoice webhook retries charge customers twice";
-
-async function submitSignInForm(page: Page) {
-  await page.getByLabel("Email or username").fill(DEMO_LOGINS.maya.username);
-  await page.getByLabel("Password", { exact: true }).fill(DEMO_LOGINS.maya.password);
-  await page.getByRole("button", { name: "Sign in" }).click();
-}
 
 test("acceptance check 12: a cached issue is readable offline and cannot be edited", async ({
   page,
@@ -30,13 +24,13 @@ test("acceptance check 12: a cached issue is readable offline and cannot be edit
   network.disconnect();
   await page.reload();
 
-  await page.getByRole("button", { name: /^OPS-42,/ }).click();
+  await getIssueRow(page, "OPS-42").tap();
 
-  await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await expect(page.getByText("without an idempotency key")).toBeVisible();
   await expect(page.getByText("The spike lines up with the outage")).toBeAttached();
   for (const name of [/^Title:/, /^Status:/, /^Labels:/, "Edit description", "Add link", "Send"]) {
-    await expect(page.getByRole("button", { name, exact: true })).toBeDisabled();
+    await expect(getButton(page, name)).toBeDisabled();
   }
   await expect(page.getByRole("switch", { name: "Follow" })).toBeDisabled();
 });
@@ -44,10 +38,10 @@ test("acceptance check 12: a cached issue is readable offline and cannot be edit
 test("a link opens its issue after sign-in, and Back leads to My Issues", async ({ page }) => {
   await page.goto("/issues/OPS-42");
 
-  await submitSignInForm(page);
+  await submitSignInForm(page, DEMO_LOGINS.maya.username, DEMO_LOGINS.maya.password);
 
   await expect(getTitleButton(page, TITLE)).toBeVisible();
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await tapButton(page, "Back");
   await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
 });
 
@@ -57,8 +51,8 @@ test("an expired session returns to Sign-in and then to the same issue and draft
   createApi,
 }) => {
   await signIn(page, DEMO_LOGINS.maya);
-  await page.getByRole("button", { name: /^OPS-42,/ }).click();
-  await getTitleButton(page, TITLE).click();
+  await getIssueRow(page, "OPS-42").tap();
+  await getTitleButton(page, TITLE).tap();
   await getTitleInput(page).fill("Typed before the session ended");
   await backend.runQuery("delete from sessions");
   // The event of this edit makes the app send a request with its revoked token.
@@ -66,9 +60,9 @@ test("an expired session returns to Sign-in and then to the same issue and draft
   await teammateApi.patch(`/issues/${ISSUE_ID}`, { priority: "low" });
   await expect(page.getByText("Your session has ended", { exact: true })).toBeVisible();
 
-  await submitSignInForm(page);
+  await submitSignInForm(page, DEMO_LOGINS.maya.username, DEMO_LOGINS.maya.password);
 
-  await getTitleButton(page, TITLE).click();
+  await getTitleButton(page, TITLE).tap();
   await expect(getTitleInput(page)).toHaveValue("Typed before the session ended");
 });
 
@@ -85,7 +79,7 @@ test("one user's priority and another's due date both stay", async ({ page, crea
 
   await selectFieldOption(page, "Priority", "Low");
 
-  await expect(page.getByRole("button", { name: "Due date: Mar 1, 2099" })).toBeVisible();
+  await expect(getButton(page, "Due date: Mar 1, 2099")).toBeVisible();
   expect(await teammateApi.getIssue("OPS-42")).toMatchObject({
     priority: "low",
     dueDate: "2099-03-01",
@@ -94,14 +88,14 @@ test("one user's priority and another's due date both stay", async ({ page, crea
 
 test("a link added by search reads in reverse from the other issue", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya, "OPS-42");
-  await page.getByRole("button", { name: "Add link" }).click();
-  await page.getByRole("button", { name: "Duplicates" }).click();
+  await tapButton(page, "Add link");
+  await tapButton(page, "Duplicates");
   await page.getByRole("searchbox").fill("signing keys");
-  await page.getByRole("button", { name: /, WEB-118$/ }).click();
+  await tapButton(page, /, WEB-118$/);
 
-  await page.getByRole("button", { name: /^Duplicates, WEB-118/ }).click();
+  await tapButton(page, /^Duplicates, WEB-118/);
 
-  await expect(page.getByRole("button", { name: /^Is duplicated by, OPS-42/ })).toBeVisible();
+  await expect(getButton(page, /^Is duplicated by, OPS-42/)).toBeVisible();
 });
 
 test("assigning an issue to me turns Follow on", async ({ page }) => {

@@ -1,14 +1,17 @@
+import type { Page } from "@playwright/test";
+
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { FIRST_COPY_NUMBER, insertIssueCopies } from "./support/bulk-data";
 import { expect, test } from "./support/fixtures";
 import { waitForNextFrame } from "./support/gestures";
 import { getIssueRow, getListedKeys } from "./support/my-issues";
+import { getTab } from "./support/navigation";
 import { signIn } from "./support/session";
 
 const ISSUE_COUNT = 2392;
 const MAX_MOUNTED_ROW_COUNT = 80;
 
-async function scrollListBy(page, distance) {
+async function scrollListBy(page: Page, distance: number) {
   await page.getByTestId("issue-list").evaluate((list, top) => list.scrollBy({ top }), distance);
   await waitForNextFrame(page);
 }
@@ -45,19 +48,20 @@ test("the scroll position holds when a teammate takes an issue from above it", a
   await scrollListBy(page, 1000);
   const row = getIssueRow(page, "OPS-1018");
   await expect(row).toBeInViewport();
-  const { y: topBefore } = await row.boundingBox();
+  const getRowTop = () => row.evaluate((element) => element.getBoundingClientRect().top);
+  const initialTop = await getRowTop();
 
   await api.patch(`/issues/${(await api.getIssue("OPS-1002")).id}`, { assigneeId: null });
 
   await expect(page.getByText(`${ISSUE_COUNT - 1} open`)).toBeVisible();
-  await expect.poll(async () => (await row.boundingBox()).y).toBeCloseTo(topBefore, -1);
+  await expect.poll(getRowTop).toBeCloseTo(initialTop, -1);
 });
 
 test("tapping the active tab scrolls to the top", async ({ page }) => {
   await scrollListBy(page, 5000);
   await expect(getIssueRow(page, `OPS-${FIRST_COPY_NUMBER}`)).not.toBeInViewport();
 
-  await page.getByRole("tab", { name: "My Issues" }).tap();
+  await getTab(page, "My Issues").tap();
 
   await expect(getIssueRow(page, `OPS-${FIRST_COPY_NUMBER}`)).toBeInViewport();
 });

@@ -1,5 +1,6 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getSampleId } from "../dev/sample-data/sample-id";
+import { getButton, getOfflineBanner, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { longPress, swipe } from "./support/gestures";
 import {
@@ -9,11 +10,10 @@ import {
   getListedKeys,
   getSearchField,
 } from "./support/my-issues";
+import { getIssuePath } from "./support/requests";
 import { signIn } from "./support/session";
 
 const { maya, dev } = DEMO_LOGINS;
-
-const getIssuePath = (issueKey) => `/issues/${getSampleId("issue", issueKey)}`;
 
 // Tall enough for the list to mount all three section headers.
 test.use({ viewport: { width: 390, height: 1400 } });
@@ -35,10 +35,7 @@ test("acceptance check 4: two filters leave the issues that match both, with two
   await applyFilterChips(page, ["High", "backend"]);
 
   await expect.poll(() => getListedKeys(page)).toEqual(["OPS-18", "OPS-37"]);
-  await expect(page.getByRole("button", { name: /^Remove / })).toHaveText([
-    "Priority: High",
-    "Label: backend",
-  ]);
+  await expect(getButton(page, /^Remove /)).toHaveText(["Priority: High", "Label: backend"]);
 });
 
 test("a key finds a teammate's issue whatever the filters", async ({ page }) => {
@@ -57,16 +54,16 @@ test("a swipe starts an issue on the server, and Undo moves it back", async ({
   const getColumnId = async () => (await api.getIssue("OPS-42")).columnId;
 
   await swipe(getIssueRow(page, "OPS-42"), "left");
-  await page.getByRole("button", { name: "Start" }).tap();
+  await tapButton(page, "Start");
   await expect.poll(getColumnId).toBe(getSampleId("column", "Platform", "In progress"));
 
-  await page.getByRole("button", { name: "Undo" }).tap();
+  await tapButton(page, "Undo");
   await expect.poll(getColumnId).toBe(getSampleId("column", "Platform", "To do"));
 });
 
 test("a long press reassigns an issue, which leaves the list", async ({ page }) => {
   await longPress(getIssueRow(page, "OPS-42"));
-  await page.getByRole("button", { name: /^Assignee/ }).tap();
+  await tapButton(page, /^Assignee/);
   await page.getByRole("radio", { name: /^Dev Kapoor/ }).tap();
 
   await expectSectionCounts(page, [4, 5, 20]);
@@ -77,13 +74,14 @@ test("counts equal their rows after my move and a teammate's unassignment", asyn
   createApi,
 }) => {
   await applyFilterChips(page, ["High"]);
-  const keysBefore = await getListedKeys(page);
+  await expect(getIssueRow(page, "OPS-42")).toBeHidden();
+  const initialKeys = await getListedKeys(page);
 
-  await page.getByRole("button", { name: /^Status of WEB-118/ }).tap();
+  await tapButton(page, /^Status of WEB-118/);
   await page.getByRole("radio", { name: "Done" }).tap();
   await (await createApi(dev)).patch(getIssuePath("OPS-37"), { assigneeId: null });
 
-  const expectedKeys = keysBefore.filter((key) => key !== "OPS-37");
+  const expectedKeys = initialKeys.filter((key) => key !== "OPS-37");
   await expect.poll(() => getListedKeys(page)).toEqual(expectedKeys);
   await expect(page.getByText(`${expectedKeys.length} of 29`)).toBeVisible();
 });
@@ -101,11 +99,11 @@ test("an issue that a teammate assigns to me appears without a refresh", async (
 
 test("the list catches up by itself after being offline", async ({ page, network, createApi }) => {
   network.disconnect();
-  await expect(page.getByText("Offline", { exact: true })).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await (await createApi(dev)).patch(getIssuePath("OPS-42"), { title: "Changed meanwhile" });
 
   network.reconnect();
 
   await expect(page.getByText("Changed meanwhile")).toBeVisible();
-  await expect(page.getByText("Offline", { exact: true })).toBeHidden();
+  await expect(getOfflineBanner(page)).toBeHidden();
 });

@@ -1,6 +1,7 @@
 import type { NotificationPage } from "@/api/generated";
 
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
   getTitleButton,
@@ -13,14 +14,14 @@ import { signIn } from "./support/session";
 test("acceptance check 7: a title enables Create, which opens the issue with the next key", async ({
   page,
 }) => {
-  const createButton = page.getByRole("button", { name: "Create", exact: true });
+  const createButton = getButton(page, "Create");
   await signIn(page, DEMO_LOGINS.maya);
   await openNewIssue(page);
   await selectFieldOption(page, "Project", "Operations");
   await expect(createButton).toBeDisabled();
 
   await getTitleInput(page).fill("Retry failed exports");
-  await createButton.click();
+  await createButton.tap();
 
   await expect(page.getByRole("heading", { name: "OPS-48" })).toBeVisible();
   await expect(getTitleButton(page, "Retry failed exports")).toBeVisible();
@@ -30,18 +31,18 @@ test("a retry after a lost reply gives one key, one notification and the edited 
   page,
   createApi,
 }) => {
-  const createButton = page.getByRole("button", { name: "Create", exact: true });
+  const createButton = getButton(page, "Create");
   await signIn(page, DEMO_LOGINS.maya);
   await openNewIssue(page);
   await selectFieldOption(page, "Project", "Operations");
   await selectFieldOption(page, "Assignee", "Sam Whitfield");
   await getTitleInput(page).fill("First title");
   await page.route("**/issues", (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await createButton.click();
+  await createButton.tap();
   await expect(page.getByText("it won’t be created twice")).toBeVisible();
 
   await getTitleInput(page).fill("Edited title");
-  await createButton.click();
+  await createButton.tap();
 
   await expect(page.getByRole("heading", { name: "OPS-48" })).toBeVisible();
   const assigneeApi = await createApi(DEMO_LOGINS.sam);
@@ -53,15 +54,13 @@ test("a retry after a lost reply gives one key, one notification and the edited 
 
 test("a new sub-issue appears under its parent", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya, "OPS-42");
-  await page.getByRole("button", { name: "Add sub-issue" }).click();
+  await tapButton(page, "Add sub-issue");
   await getTitleInput(page).fill("Tell the customers");
-  await page.getByRole("button", { name: "Create", exact: true }).click();
-  await expect(page.getByRole("button", { name: /^Parent: OPS-42/ })).toBeVisible();
+  await tapButton(page, "Create");
+  await expect(getButton(page, /^Parent: OPS-42/)).toBeVisible();
 
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await tapButton(page, "Back");
 
-  await expect(
-    page.getByRole("button", { name: "OPS-48, Tell the customers, To do" }),
-  ).toBeVisible();
+  await expect(getButton(page, "OPS-48, Tell the customers, To do")).toBeVisible();
   await expect(page.getByText("1 of 3", { exact: true })).toBeVisible();
 });

@@ -1,33 +1,28 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
+import { tapButton } from "./support/controls";
+import { expect, test } from "./support/fixtures";
+import { getTab } from "./support/navigation";
 import {
   confirmSetupCode,
   confirmSetupPassword,
-  getTab,
   openSecurity,
   signOut,
   submitPasswordChange,
-} from "./support/account-screens";
-import { expect, test } from "./support/fixtures";
-import { signIn } from "./support/session";
-import { submitSignInForm } from "./support/sign-in-form";
+  submitRecoveryCode,
+} from "./support/security";
+import { signIn, submitSignInForm } from "./support/session";
 
 const { maya, tomas } = DEMO_LOGINS;
-
-async function submitRecoveryCode(page, recoveryCode, buttonName) {
-  await page.getByRole("button", { name: "Use a recovery code" }).tap();
-  await page.getByLabel("Recovery code").fill(recoveryCode);
-  await page.getByRole("button", { name: buttonName, exact: true }).tap();
-}
 
 test("a recovery code from turning on two-step verification signs in once", async ({ page }) => {
   await signIn(page, maya);
   await openSecurity(page);
-  await page.getByRole("button", { name: "Set up two-step verification" }).tap();
+  await tapButton(page, "Set up two-step verification");
   const secret = await confirmSetupPassword(page, maya.password);
   const [recoveryCode] = await confirmSetupCode(page, secret);
-  await page.getByRole("button", { name: "I’ve saved them" }).tap();
+  await tapButton(page, "I’ve saved them");
   await expect(page.getByRole("heading", { name: "Two-step verification is on" })).toBeVisible();
-  await page.getByRole("button", { name: "Back" }).tap();
+  await tapButton(page, "Back");
   await signOut(page);
 
   await submitSignInForm(page, maya.username, maya.password);
@@ -45,11 +40,11 @@ test("a recovery code from turning on two-step verification signs in once", asyn
 test("turning off two-step verification makes the password enough", async ({ page }) => {
   await signIn(page, tomas);
   await openSecurity(page);
-  await page.getByRole("button", { name: "Turn off two-step verification" }).tap();
+  await tapButton(page, "Turn off two-step verification");
   await page.getByLabel("Password", { exact: true }).fill(tomas.password);
   await submitRecoveryCode(page, tomas.recoveryCodes[0], "Turn off");
   await expect(page.getByRole("heading", { name: "Two-step verification is off" })).toBeVisible();
-  await page.getByRole("button", { name: "Back" }).tap();
+  await tapButton(page, "Back");
   await signOut(page);
 
   await submitSignInForm(page, tomas.username, tomas.password);
@@ -65,7 +60,7 @@ test("a password change signs out another device and keeps this one", async ({
   await signIn(page, maya);
   const { page: otherPage } = await openDevice(maya);
   await openSecurity(page);
-  await page.getByRole("button", { name: "Change password" }).tap();
+  await tapButton(page, "Change password");
 
   await submitPasswordChange(page, maya.password, newPassword);
 

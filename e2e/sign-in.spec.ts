@@ -1,8 +1,8 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { expect, test } from "./support/fixtures";
 import { expectSectionCounts, getIssueRow } from "./support/my-issues";
-import { generateTotpCode, signIn } from "./support/session";
-import { submitSignInForm } from "./support/sign-in-form";
+import { getIssuePath } from "./support/requests";
+import { generateTotpCode, signIn, submitSignInForm } from "./support/session";
 
 const { maya, tomas, dev } = DEMO_LOGINS;
 
@@ -44,7 +44,7 @@ test("the reads and the socket share one refresh of an expired access token", as
 }) => {
   await signIn(page, maya);
   await page.goto("about:blank");
-  await backend.runQuery("UPDATE sessions SET access_expires_at = now() - interval '1 minute'");
+  await backend.runQuery("update sessions set access_expires_at = now() - interval '1 minute'");
   let refreshCount = 0;
   page.on("request", (request) => {
     if (request.url().endsWith("/auth/refresh")) refreshCount++;
@@ -53,7 +53,7 @@ test("the reads and the socket share one refresh of an expired access token", as
   await page.goto("/");
   await expect(getIssueRow(page, "OPS-42")).toBeVisible();
   const api = await createApi(dev);
-  await api.patch(`/issues/${(await api.getIssue("OPS-42")).id}`, { title: "Renamed" });
+  await api.patch(getIssuePath("OPS-42"), { title: "Renamed" });
 
   await expect(page.getByText("Renamed")).toBeVisible();
   expect(refreshCount).toBe(1);

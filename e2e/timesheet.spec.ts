@@ -1,27 +1,25 @@
 import type { Page } from "@playwright/test";
 
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { swipe } from "./support/gestures";
+import { getTab } from "./support/navigation";
 import { signIn } from "./support/session";
 
-async function openTimesheet(page: Page) {
-  await page.getByRole("tab", { name: "Timesheet" }).tap();
-}
-
 async function submitEntry(page: Page, duration: string, projectName: string) {
-  await page.getByRole("button", { name: "Add entry" }).tap();
+  await tapButton(page, "Add entry");
   await page.getByRole("textbox", { name: "Duration" }).fill(duration);
-  await page.getByRole("button", { name: /^Project,/ }).tap();
+  await tapButton(page, /^Project,/);
   await page.getByRole("radio", { name: projectName }).tap();
-  await page.getByRole("button", { name: "Save" }).tap();
+  await tapButton(page, "Save");
 }
 
 test("acceptance check 10: 90 minutes show as 1:30, and 23 hours more are rejected", async ({
   page,
 }) => {
   await signIn(page, DEMO_LOGINS.sam);
-  await openTimesheet(page);
+  await getTab(page, "Timesheet").tap();
   await expect(page.getByText("No time logged this week")).toBeVisible();
   const tuesday = page.getByRole("radio", { name: /^Tuesday/ });
 
@@ -35,24 +33,24 @@ test("acceptance check 10: 90 minutes show as 1:30, and 23 hours more are reject
   await expect(page.getByRole("textbox", { name: "Duration" })).toHaveValue("23 h");
 
   await page.reload();
-  await openTimesheet(page);
+  await getTab(page, "Timesheet").tap();
   await expect(page.getByLabel(/^Total/)).toHaveText("Total1:30");
 });
 
 test("a swipe deletes an entry, and Undo stores it again", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.sam);
-  await openTimesheet(page);
+  await getTab(page, "Timesheet").tap();
   await submitEntry(page, "2:15", "Website");
-  const entry = page.getByRole("button", { name: "Website, 2 hours 15 minutes" });
+  const entry = getButton(page, "Website, 2 hours 15 minutes");
 
   await swipe(entry, "left");
-  await page.getByRole("button", { name: "Delete" }).tap();
+  await tapButton(page, "Delete");
   await expect(entry).toBeHidden();
   const creation = page.waitForResponse((response) => response.status() === 201);
-  await page.getByRole("button", { name: "Undo" }).tap();
+  await tapButton(page, "Undo");
   await creation;
 
   await page.reload();
-  await openTimesheet(page);
+  await getTab(page, "Timesheet").tap();
   await expect(entry).toBeVisible();
 });

@@ -1,10 +1,13 @@
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
-import { getBoardTitle, getCard, getColumnTab, openBoard } from "../support/board";
+import { getBoardTitle, getCard, openBoard } from "../support/board";
 import { captureScreen } from "../support/capture-screen";
+import { getButton, getOfflineBanner, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
+import { getTab } from "../support/navigation";
+import { stallRequests } from "../support/requests";
 import { signIn } from "../support/session";
 
-const BOARD_REQUESTS = /\/issues(\/counts)?\?.*(columnId|boardId)=/;
+const BOARD_ISSUES_URL = /\/issues(\/counts)?\?.*(columnId|boardId)=/;
 
 test("board, switcher, move and filter", async ({ page, network }) => {
   await signIn(page, DEMO_LOGINS.maya);
@@ -16,60 +19,55 @@ test("board, switcher, move and filter", async ({ page, network }) => {
   await captureScreen(page, "board-switcher");
   await page.getByRole("radio", { name: "Platform" }).tap();
 
-  await page.getByRole("button", { name: "Status of OPS-44: To do" }).tap();
+  await tapButton(page, "Status of OPS-44: To do");
   await captureScreen(page, "board-status");
   await page.getByRole("radio", { name: "Done" }).tap();
-  await getColumnTab(page, "Done").tap();
+  await getTab(page, "Done").tap();
   await expect(getCard(page, "OPS-44")).toBeInViewport({ ratio: 1 });
   await captureScreen(page, "board-moved");
 
-  await page.getByRole("button", { name: "Filter" }).tap();
-  await page.getByRole("button", { name: "Lowest" }).tap();
-  await page.getByRole("button", { name: "Bug", exact: true }).tap();
-  await page.getByRole("button", { name: /^Show/ }).tap();
+  await tapButton(page, "Filter");
+  await tapButton(page, "Lowest");
+  await tapButton(page, "Bug");
+  await tapButton(page, /^Show/);
   await expect(page.getByRole("heading", { name: "No issues match these filters" })).toBeVisible();
   await captureScreen(page, "board-no-match");
 
-  await page.getByRole("button", { name: "Clear filters" }).first().tap();
+  await tapButton(page, "Clear filters");
   await expect(getCard(page, "OPS-44")).toBeVisible();
   network.disconnect();
-  await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen(page, "board-offline");
 });
 
 test("board without issues or boards", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya);
   await openBoard(page, "Operations", "Incidents");
-  await getColumnTab(page, "In review").tap();
+  await getTab(page, "In review").tap();
   await expect(page.getByRole("heading", { name: "No issues in this column" })).toBeInViewport({
     ratio: 1,
   });
   await captureScreen(page, "board-empty-column");
 
   await getBoardTitle(page).tap();
-  await page.getByRole("button", { name: "Research" }).tap();
+  await tapButton(page, "Research");
   await captureScreen(page, "board-no-boards");
 });
 
 test("board without projects", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.noor);
-  await page.getByRole("tab", { name: "Board" }).tap();
-  await expect(page.getByRole("button", { name: "Send an email" })).toBeVisible();
+  await getTab(page, "Board").tap();
+  await expect(getButton(page, "Send an email")).toBeVisible();
   await captureScreen(page, "board-no-projects");
 });
 
 test("board loading and failed", async ({ page }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(BOARD_REQUESTS, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: "internal_error", message: "" } });
-  });
+  const failStalledRequests = await stallRequests(page, BOARD_ISSUES_URL);
   await signIn(page, DEMO_LOGINS.maya);
-  await page.getByRole("tab", { name: "Board" }).tap();
+  await getTab(page, "Board").tap();
   await captureScreen(page, "board-loading");
 
-  failRequests();
+  failStalledRequests();
   await expect(page.getByRole("heading", { name: "Couldn’t load this column" })).toBeVisible();
   await captureScreen(page, "board-error");
 });
@@ -88,12 +86,12 @@ test("board with long and non-Latin text", async ({ page, backend }) => {
     ],
   ];
   for (const [table, column, ...values] of renames) {
-    await backend.runQuery(`UPDATE ${table} SET ${column} = $2 WHERE ${column} = $1`, values);
+    await backend.runQuery(`update ${table} set ${column} = $2 where ${column} = $1`, values);
   }
   await signIn(page, DEMO_LOGINS.maya);
-  await page.getByRole("tab", { name: "Board" }).tap();
+  await getTab(page, "Board").tap();
   await getBoardTitle(page).tap();
-  await page.getByRole("button", { name: /^Система/ }).tap();
+  await tapButton(page, /^Система/);
   await expect(getCard(page, "APP-35")).toBeVisible();
   await captureScreen(page, "board-long-text");
 

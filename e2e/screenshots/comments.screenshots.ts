@@ -1,9 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { getSampleId } from "../../dev/sample-data/sample-id";
 import { createTextFile } from "../support/attachments";
-import { captureScreen } from "../support/capture-screen";
+import { captureScreen, disableLongTimers } from "../support/capture-screen";
 import {
   attachToComment,
   getComment,
@@ -13,19 +11,16 @@ import {
   scrollToComments,
   sendComment,
 } from "../support/comments";
+import { getButton, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { openIssue } from "../support/navigation";
+import { getTab, openIssue } from "../support/navigation";
+import { failRequests, stallRequests } from "../support/requests";
 import { signIn } from "../support/session";
 
 const COMMENTS_URL = "**/issues/*/comments*";
-const SERVER_ERROR = { status: 500, json: { code: "internal_error", message: "Test failure" } };
 
 // The narrowest screen scrolls furthest, so its position also suits the wider captures.
 test.use({ viewport: { width: 320, height: 693 } });
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().tap();
-}
 
 test("thread and its sheets", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya, "OPS-42");
@@ -37,7 +32,7 @@ test("thread and its sheets", async ({ page }) => {
   await captureScreen(page, "comments-actions");
   await tapButton(page, "See who reacted");
   await captureScreen(page, "comments-who-reacted");
-  await page.touchscreen.tap(195, 70);
+  await tapButton(page, "Close");
 
   await openCommentActions(page, "Confirmed");
   await tapButton(page, "Delete");
@@ -50,15 +45,8 @@ test("thread and its sheets", async ({ page }) => {
 
 test("opened from a notification", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya);
-  await page.getByRole("tab", { name: /^Notifications/ }).tap();
-  // Drops long timers, so that the highlight outlasts the captures.
-  await page.evaluate(() => {
-    const startTimer = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs = 0) =>
-        delayMs < 2000 ? startTimer(callback, delayMs) : 0,
-    });
-  });
+  await getTab(page, "Notifications").tap();
+  await disableLongTimers(page);
   await tapButton(page, /Dev Kapoor mentioned you, OPS-42/);
   await expect(page.getByTestId("comment-highlight")).toBeInViewport();
   await captureScreen(page, "comments-focused");
@@ -73,7 +61,7 @@ test("composer", async ({ page }) => {
   await tapButton(page, /^Mention Priya/);
   await tapButton(page, "Reply to Dev Kapoor");
   await attachToComment(page, [createTextFile("retries.log"), createTextFile("installer.exe")]);
-  await expect(page.getByRole("button", { name: "Remove retries.log" })).toBeVisible();
+  await expect(getButton(page, "Remove retries.log")).toBeVisible();
   await captureScreen(page, "comments-reply-with-files");
 
   await openCommentActions(page, "Confirmed");
@@ -91,17 +79,17 @@ test("sending and failed", async ({ page }) => {
   await scrollToComments(page);
   await captureScreen(page, "comments-empty");
 
-  await page.route(COMMENTS_URL, (route) => route.fulfill(SERVER_ERROR));
+  await failRequests(page, COMMENTS_URL);
   await sendComment(page, "The new keys are in the vault.");
   await expect(page.getByText("Not sent")).toBeVisible();
-  await page.route(COMMENTS_URL, () => {});
+  await stallRequests(page, COMMENTS_URL);
   await sendComment(page, "Rolling them out now.");
   await expect(page.getByText("Sending…")).toBeInViewport();
   await captureScreen(page, "comments-sending-and-failed");
 });
 
 test("loading", async ({ page }) => {
-  await page.route(COMMENTS_URL, () => {});
+  await stallRequests(page, COMMENTS_URL);
   await signIn(page, DEMO_LOGINS.maya, "WEB-112");
   await scrollToComments(page);
   await captureScreen(page, "comments-loading");
@@ -109,7 +97,7 @@ test("loading", async ({ page }) => {
 
 test("error and offline", async ({ page, network }) => {
   await signIn(page, DEMO_LOGINS.maya);
-  await page.route(COMMENTS_URL, (route) => route.fulfill(SERVER_ERROR));
+  await failRequests(page, COMMENTS_URL);
   await openIssue(page, "WEB-112");
   await expect(page.getByText("Couldn’t load comments")).toBeVisible();
   await scrollToComments(page);

@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { getSampleId } from "../../dev/sample-data/sample-id";
 import { captureScreen } from "../support/capture-screen";
+import { getButton, getOfflineBanner, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { getTitleButton, getTitleInput, waitUntilStored } from "../support/issue-screens";
+import { failRequests, getIssuePath, stallRequests } from "../support/requests";
 import { storeSession } from "../support/session";
 
 const ISSUE_ID = getSampleId("issue", "OPS-42");
@@ -13,22 +15,27 @@ const LONG_TITLE =
   "請求書のウェブフックが二重に課金される — Повторные запросы списывают деньги дважды 🚀 Donaudampfschifffahrtsgesellschaftskapitänsmütze <b>x</b> & <script>";
 
 test("issue detail and its sheets", async ({ page }) => {
-  const clickButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
   await storeSession(page, DEMO_LOGINS.maya);
   await page.goto("/issues/OPS-42");
   await expect(page.getByText("1 of 2", { exact: true })).toBeVisible();
   await captureScreen(page, "issue-detail");
 
-  await clickButton("More actions");
-  await captureScreen(page, "issue-detail-menu");
-  await clickButton(/^Move to board/);
-  await captureScreen(page, "issue-detail-move");
-  await page.getByRole("radio", { name: "Platform" }).click();
+  for (const field of ["Assignee", "Labels"]) {
+    await tapButton(page, new RegExp(`^${field}:`));
+    await captureScreen(page, `issue-detail-${field.toLowerCase()}`);
+    await tapButton(page, "Close");
+  }
 
-  await clickButton("Add link");
+  await tapButton(page, "More actions");
+  await captureScreen(page, "issue-detail-menu");
+  await tapButton(page, /^Move to board/);
+  await captureScreen(page, "issue-detail-move");
+  await page.getByRole("radio", { name: "Platform" }).tap();
+
+  await tapButton(page, "Add link");
   await captureScreen(page, "issue-detail-link-relation");
-  await clickButton("Is blocked by");
-  await expect(page.getByRole("button", { name: /OPS-44$/ })).toBeVisible();
+  await tapButton(page, "Is blocked by");
+  await expect(getButton(page, /OPS-44$/)).toBeVisible();
   await captureScreen(page, "issue-detail-link-search");
   await page.getByRole("searchbox").fill("UTF-8");
   await expect(page.getByText("No issue matches")).toBeVisible();
@@ -38,7 +45,7 @@ test("issue detail and its sheets", async ({ page }) => {
 test("title editor", async ({ page, createApi }) => {
   await storeSession(page, DEMO_LOGINS.maya);
   await page.goto("/issues/OPS-42");
-  await getTitleButton(page, TITLE).click();
+  await getTitleButton(page, TITLE).tap();
   await getTitleInput(page).fill(`${TITLE} after a timeout`);
   await captureScreen(page, "issue-detail-title");
 
@@ -46,7 +53,7 @@ test("title editor", async ({ page, createApi }) => {
   await api.patch(`/issues/${ISSUE_ID}`, { title: "Webhook retries double-charge customers" });
   await expect(page.getByText("Changed by someone else")).toBeVisible();
   await captureScreen(page, "issue-detail-title-conflict");
-  await page.getByRole("button", { name: "View", exact: true }).click();
+  await tapButton(page, "View");
   await captureScreen(page, "issue-detail-title-theirs");
 
   await page.reload();
@@ -57,7 +64,7 @@ test("title editor", async ({ page, createApi }) => {
 test("long and non-Latin text on a sub-issue", async ({ page, createApi }) => {
   const api = await createApi(DEMO_LOGINS.maya);
   const { labels } = await api.getProject("OPS");
-  const issuePath = `/issues/${getSampleId("issue", "OPS-46")}`;
+  const issuePath = getIssuePath("OPS-46");
   await api.patch(issuePath, { title: LONG_TITLE, labelIds: labels.map(({ id }) => id) });
   const links = { "WEB-118": "is_duplicated_by", "OPS-18": "is_blocked_by", "APP-7": "relates_to" };
   for (const [key, relation] of Object.entries(links)) {
@@ -69,8 +76,11 @@ test("long and non-Latin text on a sub-issue", async ({ page, createApi }) => {
   await page.goto("/issues/OPS-46");
   await expect(page.getByText("Is duplicated by")).toBeVisible();
   await captureScreen(page, "issue-detail-long-text");
-  await page.getByText("Relates to").evaluate((row) => row.scrollIntoView({ block: "center" }));
-  await captureScreen(page, "issue-detail-links");
+  await captureScreen(
+    page,
+    "issue-detail-links",
+    page.getByRole("heading", { name: "Linked tickets" }),
+  );
 });
 
 test("an issue without values", async ({ page }) => {
@@ -85,7 +95,7 @@ test("offline", async ({ page, network }) => {
   await page.goto("/issues/OPS-42");
   await waitUntilStored(page, "getIssue", ISSUE_ID);
   network.disconnect();
-  await expect(page.getByText("Offline", { exact: true }).last()).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen(page, "issue-detail-offline");
 
   await page.goto("/issues/OPS-18");
@@ -98,10 +108,8 @@ test("offline", async ({ page, network }) => {
 });
 
 test("loading, failed and gone", async ({ page }) => {
-  await page.route("**/issues?search=OPS-45", () => {});
-  await page.route(`**/issues/${ISSUE_ID}`, (route) =>
-    route.fulfill({ status: 500, json: { code: "internal_error", message: "Test failure" } }),
-  );
+  await stallRequests(page, "**/issues?search=OPS-45");
+  await failRequests(page, `**/issues/${ISSUE_ID}`);
 
   await storeSession(page, DEMO_LOGINS.maya);
   await page.goto("/issues/OPS-45");

@@ -1,13 +1,13 @@
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
-import { getSampleId } from "../../dev/sample-data/sample-id";
-import { captureScreen } from "../support/capture-screen";
+import { captureScreen, disableLongTimers } from "../support/capture-screen";
+import { getOfflineBanner, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { longPress, swipe } from "../support/gestures";
 import { applyFilterChips, getIssueRow, getSearchField } from "../support/my-issues";
+import { failRequests, getIssuePath, stallRequests } from "../support/requests";
 import { signIn } from "../support/session";
 
 const ISSUE_LIST_URL = /\/api\/issues\?/;
-const SERVER_ERROR = { status: 500, json: { code: "internal_error", message: "Injected fault" } };
 
 test("list and search", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya);
@@ -17,7 +17,7 @@ test("list and search", async ({ page }) => {
   await getSearchField(page).fill("invoice");
   await captureScreen(page, "my-issues-search");
 
-  await page.getByRole("button", { name: /^Search all issues/ }).tap();
+  await tapButton(page, /^Search all issues/);
   await expect(page.getByText(/^\d+ issues$/)).toBeVisible();
   await captureScreen(page, "my-issues-search-all");
 
@@ -35,23 +35,23 @@ test("filters and sort", async ({ page }) => {
   await applyFilterChips(page, ["High", "backend"]);
   await captureScreen(page, "my-issues-filtered");
 
-  await page.getByRole("button", { name: /^Filter/ }).tap();
-  await page.getByRole("button", { name: "Save this view" }).tap();
+  await tapButton(page, /^Filter/);
+  await tapButton(page, "Save this view");
   await page.getByLabel("Name").fill("Backend first");
   await captureScreen(page, "my-issues-save-view");
 
-  await page.getByRole("button", { name: "Save view" }).tap();
+  await tapButton(page, "Save view");
   await captureScreen(page, "my-issues-filter-sheet");
 
-  await page.getByRole("button", { name: /^Assignee/ }).tap();
+  await tapButton(page, /^Assignee/);
   await captureScreen(page, "my-issues-filter-assignee");
 
   await page.getByRole("dialog", { name: "Assignee" }).getByRole("button", { name: "Done" }).tap();
-  await page.getByRole("button", { name: "Sub-task", exact: true }).tap();
-  await page.getByRole("button", { name: /^Show / }).tap();
+  await tapButton(page, "Sub-task");
+  await tapButton(page, /^Show /);
   await captureScreen(page, "my-issues-no-match-filter");
 
-  await page.getByRole("button", { name: "Sort" }).tap();
+  await tapButton(page, "Sort");
   await captureScreen(page, "my-issues-sort");
 });
 
@@ -60,14 +60,18 @@ test("triage", async ({ page }) => {
   await swipe(getIssueRow(page, "WEB-118"), "left");
   await captureScreen(page, "my-issues-swipe");
 
-  await page.getByRole("button", { name: "Start" }).tap();
+  await disableLongTimers(page);
+  await tapButton(page, "Start");
   await captureScreen(page, "my-issues-undo");
 
   await longPress(getIssueRow(page, "OPS-42"));
   await captureScreen(page, "my-issues-actions");
 
-  await page.getByRole("button", { name: /^Due date/ }).tap();
+  await tapButton(page, /^Due date/);
   await captureScreen(page, "my-issues-due-date");
+
+  await tapButton(page, /^Pick a date/);
+  await captureScreen(page, "my-issues-calendar");
 });
 
 test("long and non-Latin titles", async ({ page, createApi }) => {
@@ -79,7 +83,7 @@ test("long and non-Latin titles", async ({ page, createApi }) => {
     "APP-7": "org.example.billing.InvoiceDownloadControllerIntegrationTest#testPastInvoices fails",
   };
   for (const [key, title] of Object.entries(titles)) {
-    await api.patch(`/issues/${getSampleId("issue", key)}`, { title });
+    await api.patch(getIssuePath(key), { title });
   }
   await signIn(page, DEMO_LOGINS.maya);
   await expect(getIssueRow(page, "OPS-42")).toBeVisible();
@@ -87,7 +91,7 @@ test("long and non-Latin titles", async ({ page, createApi }) => {
 });
 
 test("loading", async ({ page }) => {
-  await page.route(ISSUE_LIST_URL, () => {});
+  await stallRequests(page, ISSUE_LIST_URL);
   await signIn(page, DEMO_LOGINS.maya);
   await captureScreen(page, "my-issues-loading");
 });
@@ -99,7 +103,7 @@ test("nothing assigned", async ({ page }) => {
 });
 
 test("server error and offline, with nothing cached", async ({ page, network }) => {
-  await page.route(ISSUE_LIST_URL, (route) => route.fulfill(SERVER_ERROR));
+  await failRequests(page, ISSUE_LIST_URL);
   await signIn(page, DEMO_LOGINS.maya);
   await expect(page.getByText("Couldn’t load your issues")).toBeVisible();
   await captureScreen(page, "my-issues-error");
@@ -115,7 +119,7 @@ test("offline and server error, with a cached list", async ({ page, network }) =
   await signIn(page, DEMO_LOGINS.maya);
   await expect(getIssueRow(page, "OPS-42")).toBeVisible();
   network.disconnect();
-  await expect(page.getByText("Offline", { exact: true })).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen(page, "my-issues-offline");
 
   await getSearchField(page).fill("OPS-44");
@@ -123,7 +127,7 @@ test("offline and server error, with a cached list", async ({ page, network }) =
   await captureScreen(page, "my-issues-offline-search");
 
   await getSearchField(page).clear();
-  await page.route(ISSUE_LIST_URL, (route) => route.fulfill(SERVER_ERROR));
+  await failRequests(page, ISSUE_LIST_URL);
   network.reconnect();
   await expect(page.getByText("Couldn’t refresh")).toBeVisible();
   await captureScreen(page, "my-issues-error-cached");

@@ -1,7 +1,9 @@
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { captureScreen } from "../support/capture-screen";
+import { tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { getTitleInput, openNewIssue, selectFieldOption } from "../support/issue-screens";
+import { failRequests } from "../support/requests";
 import { signIn } from "../support/session";
 
 const TITLE = "Retry failed exports with a growing delay";
@@ -18,18 +20,16 @@ test("new issue", async ({ page }) => {
   await getTitleInput(page).fill("Ошибка входа: 請求書が二重に課金される. ".repeat(8));
   await captureScreen(page, "new-issue-too-long");
 
-  await page.getByRole("button", { name: "Cancel" }).click();
+  await tapButton(page, "Cancel");
   await captureScreen(page, "new-issue-discard");
 });
 
 test("new issue that cannot be created", async ({ page, network }) => {
-  await page.route("**/issues", (route) =>
-    route.fulfill({ status: 500, json: { code: "internal_error", message: "Test failure" } }),
-  );
+  await failRequests(page, "**/issues");
   await signIn(page, DEMO_LOGINS.maya);
   await openNewIssue(page);
   await getTitleInput(page).fill(TITLE);
-  await page.getByRole("button", { name: "Create" }).click();
+  await tapButton(page, "Create");
   await expect(page.getByText("Couldn’t create the issue")).toBeVisible();
   await captureScreen(page, "new-issue-failed");
 
@@ -43,7 +43,7 @@ test("new issue that cannot be created", async ({ page, network }) => {
 
 test("new sub-issue", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya, "OPS-42");
-  await page.getByRole("button", { name: "Add sub-issue" }).click();
+  await tapButton(page, "Add sub-issue");
   await captureScreen(page, "new-issue-sub-issue");
 });
 

@@ -1,42 +1,45 @@
+import type { Page } from "@playwright/test";
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { getSampleId } from "../../dev/sample-data/sample-id";
-import { getTab } from "../support/account-screens";
-import { captureScreen } from "../support/capture-screen";
+import { captureScreen, disableLongTimers } from "../support/capture-screen";
+import { getButton, getOfflineBanner, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { swipe } from "../support/gestures";
-import { signIn } from "../support/session";
+import { getTab } from "../support/navigation";
+import { stallRequests } from "../support/requests";
+import { signIn, type Login } from "../support/session";
 
 const NOTIFICATIONS_URL = /\/api\/notifications(\?|$)/;
 
-async function openNotifications(page, login = DEMO_LOGINS.maya) {
+async function openNotifications(page: Page, login: Login = DEMO_LOGINS.maya) {
   await signIn(page, login);
   await getTab(page, "Notifications").tap();
 }
 
 test("list, swipe and offline", async ({ page, network }) => {
   await openNotifications(page);
-  const row = page.getByRole("button", { name: /^Unread, Priya Shah assigned you/ });
+  const row = getButton(page, /^Unread, Priya Shah assigned you/);
   await expect(row).toBeVisible();
   await captureScreen(page, "notifications");
 
   await swipe(row, "left");
   await captureScreen(page, "notifications-swipe");
   const readResponse = page.waitForResponse(/\/read$/);
-  await page.getByRole("button", { name: "Mark read" }).tap();
+  await tapButton(page, "Mark read");
   await readResponse;
 
   network.disconnect();
-  await expect(page.getByText("Offline").last()).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen(page, "notifications-offline");
 });
 
 test("long names, all read", async ({ page, backend }) => {
-  await backend.runQuery("UPDATE users SET display_name = $1 WHERE id = $2", [
+  await backend.runQuery("update users set display_name = $1 where id = $2", [
     "Lena Maximiliane Fischer-Wolfeschlegelsteinhausen",
     getSampleId("user", "lena"),
   ]);
   await openNotifications(page);
-  await page.getByRole("button", { name: "Mark all read" }).tap();
+  await tapButton(page, "Mark all read");
   await captureScreen(page, "notifications-all-read");
 });
 
@@ -47,14 +50,11 @@ test("empty", async ({ page }) => {
 });
 
 test("loading and error", async ({ page }) => {
-  await page.route(NOTIFICATIONS_URL, () => {});
+  const failStalledRequests = await stallRequests(page, NOTIFICATIONS_URL);
   await openNotifications(page);
   await captureScreen(page, "notifications-loading");
 
-  await page.route(NOTIFICATIONS_URL, (route) =>
-    route.fulfill({ status: 500, json: { code: "internal_error", message: "" } }),
-  );
-  await openNotifications(page);
+  failStalledRequests();
   await expect(page.getByText("Couldn’t load your notifications")).toBeVisible();
   await captureScreen(page, "notifications-error");
 });
@@ -62,11 +62,8 @@ test("loading and error", async ({ page }) => {
 test("push banner", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.maya);
   await expect(page.getByText("OPS-42")).toBeVisible();
-  // The banner closes after a few seconds, and capturing every size can take longer.
-  await page.evaluate(() => {
-    const startTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : startTimer(callback, delayMs));
-    return window.emitSamplePush();
-  });
+  await disableLongTimers(page);
+  await page.evaluate(() => window.emitSamplePush());
+  await expect(getButton(page, /^New notification/)).toBeVisible();
   await captureScreen(page, "notifications-push");
 });

@@ -1,23 +1,23 @@
+import type { Page } from "@playwright/test";
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
+import { captureScreen } from "../support/capture-screen";
+import { tapButton } from "../support/controls";
+import { expect, test } from "../support/fixtures";
+import { getTab } from "../support/navigation";
+import { stallRequests } from "../support/requests";
 import {
   confirmSetupCode,
   confirmSetupPassword,
-  getTab,
   openSecurity,
   submitPasswordChange,
-} from "../support/account-screens";
-import { captureScreen } from "../support/capture-screen";
-import { expect, test } from "../support/fixtures";
+  submitRecoveryCode,
+} from "../support/security";
 import { signIn } from "../support/session";
 
 const PREFS_URL = "**/api/notification-prefs";
 const { maya, tomas } = DEMO_LOGINS;
 
-function tapButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).tap();
-}
-
-async function openSettings(page) {
+async function openSettings(page: Page) {
   await signIn(page, maya);
   await getTab(page, "Settings").tap();
 }
@@ -38,12 +38,11 @@ test("settings, sign-out and offline", async ({ page, network }) => {
 });
 
 test("preferences loading and error", async ({ page }) => {
-  await page.route(PREFS_URL, () => {});
+  const failStalledRequests = await stallRequests(page, PREFS_URL);
   await openSettings(page);
   await captureScreen(page, "settings-loading");
 
-  await page.route(PREFS_URL, (route) => route.fulfill({ status: 503 }));
-  await openSettings(page);
+  failStalledRequests();
   await expect(page.getByText("Couldn’t load your choices")).toBeVisible();
   await captureScreen(page, "settings-error");
 });
@@ -66,8 +65,7 @@ test("turning on two-step verification", async ({ page }) => {
   const secret = await confirmSetupPassword(page, maya.password);
   await captureScreen(page, "security-setup-code");
   await page.getByLabel("6-digit code").fill("000000");
-  await page.getByText("That code isn’t right").scrollIntoViewIfNeeded();
-  await captureScreen(page, "security-setup-code-refused");
+  await captureScreen(page, "security-setup-code-refused", page.getByText("That code isn’t right"));
   await confirmSetupCode(page, secret);
   await captureScreen(page, "security-recovery-codes");
   await tapButton(page, "Back");
@@ -82,9 +80,7 @@ test("turning off two-step verification", async ({ page }) => {
   await tapButton(page, "Turn off two-step verification");
   await captureScreen(page, "security-turn-off");
   await page.getByLabel("Password", { exact: true }).fill("not the password");
-  await tapButton(page, "Use a recovery code");
-  await page.getByLabel("Recovery code").fill(tomas.recoveryCodes[0]);
-  await tapButton(page, "Turn off");
+  await submitRecoveryCode(page, tomas.recoveryCodes[0], "Turn off");
   await expect(page.getByText("That password isn’t right.")).toBeVisible();
   await captureScreen(page, "security-turn-off-refused");
 });

@@ -1,8 +1,8 @@
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { signIn } from "../support/session";
-import { submitSignInForm } from "../support/sign-in-form";
+import { submitRecoveryCode } from "../support/security";
+import { signIn, submitSignInForm } from "../support/session";
 
 test("credentials", async ({ page }) => {
   await page.goto("/");
@@ -20,16 +20,14 @@ test("code step", async ({ page }) => {
   await page.getByLabel("6-digit code").fill("481");
   await captureScreen(page, "sign-in-code");
 
-  await page.getByRole("button", { name: "Use a recovery code" }).tap();
-  await page.getByLabel("Recovery code").fill("abcde-fghjk");
-  await page.getByRole("button", { name: "Verify" }).tap();
+  await submitRecoveryCode(page, "abcde-fghjk", "Verify");
   await expect(page.getByText("isn’t right")).toBeVisible();
   await captureScreen(page, "sign-in-recovery-code");
 });
 
 test("expired session", async ({ page, backend }) => {
   await signIn(page, DEMO_LOGINS.maya);
-  await backend.runQuery("DELETE FROM sessions");
+  await backend.runQuery("delete from sessions");
   await page.reload();
   await expect(page.getByText("Your session has ended")).toBeVisible();
   await captureScreen(page, "sign-in-expired");

@@ -4,13 +4,16 @@ import type { Page } from "@playwright/test";
 
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { captureScreen } from "../support/capture-screen";
+import { getButton, getOfflineBanner, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { swipe } from "../support/gestures";
+import { getTab } from "../support/navigation";
+import { stallRequests } from "../support/requests";
 import { signIn, type Login } from "../support/session";
 
 async function openTimesheet(page: Page, login: Login) {
   await signIn(page, login);
-  await page.getByRole("tab", { name: "Timesheet" }).tap();
+  await getTab(page, "Timesheet").tap();
 }
 
 test("timesheet, entry form and offline", async ({ page, network }) => {
@@ -18,26 +21,26 @@ test("timesheet, entry form and offline", async ({ page, network }) => {
   await expect(page.getByLabel(/^Total/)).toBeVisible();
   await captureScreen(page, "timesheet");
 
-  await page.getByRole("button", { name: "Add entry" }).tap();
+  await tapButton(page, "Add entry");
   await captureScreen(page, "timesheet-add");
   await page.getByRole("textbox", { name: "Duration" }).fill("23:59");
-  await page.getByRole("button", { name: "Save" }).tap();
+  await tapButton(page, "Save");
   await captureScreen(page, "timesheet-add-rejected");
-  await page.getByRole("button", { name: "Close" }).tap();
+  await tapButton(page, "Close");
   await captureScreen(page, "timesheet-discard");
-  await page.getByRole("button", { name: "Discard" }).tap();
+  await tapButton(page, "Discard");
 
-  await page.getByRole("button", { name: "Previous week" }).tap();
-  const entry = page.getByRole("button", { name: /Gift card totals/ });
+  await tapButton(page, "Previous week");
+  const entry = getButton(page, /Gift card totals/);
   await entry.tap();
   await captureScreen(page, "timesheet-edit");
-  await page.getByRole("button", { name: "Save" }).tap();
+  await tapButton(page, "Save");
   await swipe(entry, "left");
   await captureScreen(page, "timesheet-swipe");
 
-  await page.getByRole("button", { name: "Back to this week" }).tap();
+  await tapButton(page, /Back to this week$/);
   network.disconnect();
-  await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen(page, "timesheet-offline");
 });
 
@@ -48,16 +51,11 @@ test("timesheet without entries", async ({ page }) => {
 });
 
 test("timesheet loading and failed", async ({ page }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(/\/time-entries\?/, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: "internal_error", message: "" } });
-  });
+  const failStalledRequests = await stallRequests(page, /\/time-entries\?/);
   await openTimesheet(page, DEMO_LOGINS.maya);
   await captureScreen(page, "timesheet-loading");
 
-  failRequests();
+  failStalledRequests();
   await expect(page.getByText("Couldn’t load this week")).toBeVisible();
   await captureScreen(page, "timesheet-error");
 });
@@ -75,13 +73,13 @@ test("timesheet with long and non-Latin text", async ({ page, backend, createApi
     const { id: projectId } = await api.getProject(projectKey);
     await api.post("/time-entries", { id: randomUUID(), projectId, date, minutes, note });
   }
-  await backend.runQuery("UPDATE projects SET name = $1 WHERE key = 'APP'", [
+  await backend.runQuery("update projects set name = $1 where key = 'APP'", [
     "Система обслуживания клиентов и партнёров в Восточной Европе",
   ]);
   await page.clock.setSystemTime(new Date("2026-12-22T12:00:00"));
   await openTimesheet(page, DEMO_LOGINS.priya);
-  await page.getByRole("button", { name: "Next week" }).tap();
-  const entry = page.getByRole("button", { name: /^Система/ });
+  await tapButton(page, "Next week");
+  const entry = getButton(page, /^Система/);
   await expect(entry).toBeVisible();
   await captureScreen(page, "timesheet-long-text");
 

@@ -3,13 +3,12 @@ import { randomUUID } from "node:crypto";
 import type { APIRequestContext } from "@playwright/test";
 
 import type { Attachment, Issue, IssuePage, Project } from "@/api/generated";
-
 import { sendRequest, type RequestOptions } from "./send-request";
 import { createSession, type Login } from "./session";
 
 export type ApiClient = Awaited<ReturnType<typeof createApiClient>>;
 
-type UploadFile = { name: string; mimeType: string; buffer: Buffer };
+export type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
 /** Calls the server directly as login, so it keeps working while a device is offline. */
 export async function createApiClient(request: APIRequestContext, apiUrl: string, login: Login) {
@@ -42,7 +41,7 @@ export async function createApiClient(request: APIRequestContext, apiUrl: string
       return project;
     },
 
-    uploadAttachment(file: UploadFile, issueId?: string): Promise<Attachment> {
+    uploadAttachment(file: TestFile, issueId?: string): Promise<Attachment> {
       const multipart = { id: randomUUID(), ...(issueId && { issueId }), file };
       return send<Attachment>("POST", "/attachments", { multipart });
     },

@@ -28,8 +28,6 @@ export async function startBackend() {
 
   return {
     apiUrl,
-    databaseUrl: dataSet.databaseUrl,
-    attachmentDirectory: dataSet.attachmentDirectory,
     /** Arranges what the API cannot, such as an expired session. */
     runQuery: (query: string, values?: unknown[]) => runQuery(dataSet.databaseUrl, query, values),
     /** Each device has a proxy of its own, so that one can go offline alone. */

@@ -1,22 +1,20 @@
 import { expect, type Page } from "@playwright/test";
-
-export function getColumnTab(page: Page, columnName: string) {
-  return page.getByRole("tab", { name: new RegExp(`^${columnName}\\b`) });
-}
+import { getButton, tapButton } from "./controls";
+import { getTab } from "./navigation";
 
 export function getCard(page: Page, issueKey: string) {
   return page.getByRole("tabpanel").getByRole("button", { name: new RegExp(`^${issueKey},`) });
 }
 
 export function getBoardTitle(page: Page) {
-  return page.getByRole("button", { name: /^Switch board:/ });
+  return getButton(page, /^Switch board:/);
 }
 
 /** Opens the Board tab on a board of a project other than the current one. */
 export async function openBoard(page: Page, projectName: string, boardName: string) {
-  await page.getByRole("tab", { name: "Board" }).tap();
+  await getTab(page, "Board").tap();
   await getBoardTitle(page).tap();
-  await page.getByRole("button", { name: new RegExp(`boards? in ${projectName}$`) }).tap();
+  await tapButton(page, new RegExp(`boards? in ${projectName}$`));
   await page.getByRole("radio", { name: boardName }).tap();
   await expect(getBoardTitle(page)).toHaveAccessibleName(new RegExp(`${boardName}$`));
 }

@@ -3,16 +3,16 @@ import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
 
 import type { Comment, NewComment } from "@/api/generated";
-
-import type { ApiClient } from "./api-client";
-import { attachFiles, type TestFile } from "./attachments";
+import type { ApiClient, TestFile } from "./api-client";
+import { attachFiles } from "./attachments";
+import { getButton } from "./controls";
 
 export function getComposer(page: Page) {
   return page.getByRole("textbox", { name: "Comment", exact: true });
 }
 
 export function getSendButton(page: Page) {
-  return page.getByRole("button", { name: "Send", exact: true });
+  return getButton(page, "Send");
 }
 
 export function getComment(page: Page, text: string) {

@@ -6,7 +6,6 @@ import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 
 import sirv from "sirv";
-
 import { createTemplate, removeDataSet } from "./data-set";
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));

@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test";
+import { getButton, tapButton, waitUntilSheetsClose } from "./controls";
 
 export function getTitleButton(page: Page, title: string) {
-  return page.getByRole("button", { name: `Title: ${title}` });
+  return getButton(page, `Title: ${title}`);
 }
 
 export function getTitleInput(page: Page) {
@@ -9,15 +10,15 @@ export function getTitleInput(page: Page) {
 }
 
 export async function openNewIssue(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "New issue" }).click();
+  await tapButton(page, "New issue");
   await expect(page.getByRole("heading", { name: "New issue" })).toBeVisible();
 }
 
 /** Opens the picker of a chip or of a New Issue row, such as "Priority", and selects an option. */
 export async function selectFieldOption(page: Page, field: string, option: string): Promise<void> {
-  await page.getByRole("button", { name: new RegExp(`^${field}[:,]`) }).click();
-  await page.getByRole("radio", { name: new RegExp(`^${option}($|,)`) }).click();
-  await expect(page.getByRole("radio")).toHaveCount(0);
+  await tapButton(page, new RegExp(`^${field}[:,]`));
+  await page.getByRole("radio", { name: new RegExp(`^${option}($|,)`) }).tap();
+  await waitUntilSheetsClose(page);
 }
 
 /** Resolves when the offline cache holds the result of endpointName for issueId. */

@@ -4,6 +4,7 @@ import { TOTP } from "otpauth";
 import type { Session, TwoFactorChallenge } from "@/api/generated";
 
 import { API_PATH, PREVIEW_SESSION_KEY } from "../../dev/constants";
+import { tapButton } from "./controls";
 import { openIssue } from "./navigation";
 import { sendRequest } from "./send-request";
 
@@ -52,4 +53,10 @@ export async function signIn(page: Page, login: Login, issueKey?: string): Promi
   await expect(page.getByRole("heading", { name: "My Issues" })).toBeVisible();
   if (issueKey) await openIssue(page, issueKey);
   return session;
+}
+
+export async function submitSignInForm(page: Page, identifier: string, password: string) {
+  await page.getByLabel("Email or username").fill(identifier);
+  await page.getByLabel("Password", { exact: true }).fill(password);
+  await tapButton(page, "Sign in");
 }

@@ -1,33 +1,24 @@
 import { expect, type Page } from "@playwright/test";
-
+import { tapButton } from "./controls";
+import { getTab } from "./navigation";
 import { generateTotpCode } from "./session";
-
-export function getTab(page: Page, name: string) {
-  return page.getByRole("tab", { name: new RegExp(`^${name}`) });
-}
-
-export async function expectUnreadCount(page: Page, unreadCount: number): Promise<void> {
-  await expect(getTab(page, "Notifications")).toHaveAccessibleName(
-    unreadCount > 0 ? `Notifications, ${unreadCount} unread` : "Notifications",
-  );
-}
 
 export async function openSecurity(page: Page): Promise<void> {
   await getTab(page, "Settings").tap();
-  await page.getByRole("button", { name: /^Security/ }).tap();
+  await tapButton(page, /^Security/);
 }
 
 export async function signOut(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "Sign out" }).tap();
+  await tapButton(page, "Sign out");
   await expect(page.getByRole("heading", { name: "Sign out?" })).toBeVisible();
-  await page.getByRole("button", { name: "Sign out" }).tap();
+  await tapButton(page, "Sign out");
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 }
 
 /** Starts on the password step of the set-up, and returns the secret that the next step shows. */
 export async function confirmSetupPassword(page: Page, password: string): Promise<string> {
   await page.getByLabel("Password", { exact: true }).fill(password);
-  await page.getByRole("button", { name: "Continue" }).tap();
+  await tapButton(page, "Continue");
   const secret = await page.getByText(/^([A-Z2-7]{4}\s?){8}$/).innerText();
   return secret.replace(/\s/g, "");
 }
@@ -47,5 +38,11 @@ export async function submitPasswordChange(
 ): Promise<void> {
   await page.getByLabel("Current password").fill(currentPassword);
   await page.getByLabel("New password").fill(newPassword);
-  await page.getByRole("button", { name: "Save password" }).tap();
+  await tapButton(page, "Save password");
+}
+
+export async function submitRecoveryCode(page: Page, recoveryCode: string, buttonName: string) {
+  await tapButton(page, "Use a recovery code");
+  await page.getByLabel("Recovery code").fill(recoveryCode);
+  await tapButton(page, buttonName);
 }
