@@ -18,7 +18,7 @@ test("downloads a file with the name and bytes that were attached", async ({ pag
   const contentRequest = page
     .context()
     .waitForEvent("request", (request) => request.url().includes("/content?"));
-  await tapButton(page, `Open ${file.name}`);
+  await tapButton(page, new RegExp(`^Open ${file.name}`));
 
   const response = await page.request.get((await contentRequest).url());
   expect(await response.body()).toEqual(file.buffer);
@@ -33,7 +33,7 @@ test("attaches a HEIC photo without a MIME type as a file that opens", async ({ 
     { name: "IMG_0001.HEIC", mimeType: "", buffer },
   ]);
 
-  await expect(getButton(page, "Open IMG_0001.HEIC")).toBeVisible();
+  await expect(getButton(page, /^Open IMG_0001.HEIC/)).toBeVisible();
 });
 
 test("explains a refusal of content that does not match its extension", async ({ page }) => {

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { darkColors, lightColors, type Colors } from "./colors";
 
-export type ColorScheme = "light" | "dark";
+type ColorScheme = "light" | "dark";
 export type ThemePreference = ColorScheme | "system";
 
 export const ColorSchemeContext = createContext<ColorScheme>("light");
