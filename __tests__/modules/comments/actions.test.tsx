@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import {
   chooseAction,
@@ -140,4 +141,13 @@ describe("deleting", () => {
     expect(screen.getByText("Comment 1")).toBeOnTheScreen();
     expect(screen.getByText(/Your comment wasn’t deleted/)).toBeOnTheScreen();
   });
+});
+
+it("reopens the keyboard for a reply when the composer still has the focus", async () => {
+  await renderThread([createComment(1)]);
+  jest.mocked(getComposer().parent.instance.isFocused).mockReturnValueOnce(true);
+
+  await pressButton(/^Reply to/);
+
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith("current");
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState, type RefObject } from "react";
 import type { TextInput } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { describeError } from "@/api/errors";
 import type { Comment } from "@/api/generated";
@@ -56,7 +57,9 @@ export function useCommentActions(
     }
 
     function focusComposer(commentId: string) {
-      inputRef.current?.focus();
+      // Android's back button hides the keyboard without a blur, after which focus() does nothing.
+      if (inputRef.current?.isFocused()) KeyboardController.setFocusTo("current");
+      else inputRef.current?.focus();
       revealComment(commentId);
     }
 
