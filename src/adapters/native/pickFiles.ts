@@ -12,7 +12,6 @@ import { PERMISSIONS, request, RESULTS } from "react-native-permissions";
 import type { MediaSource, PickedFile, PickResult } from "@/adapters/types";
 import { toCalendarDate } from "@/utils/dates";
 
-
 const MAX_SELECTION_COUNT = 10;
 /** Matches up to the end of a UUID, as in "rn_image_picker_lib_temp_<UUID>.jpg". */
 const GENERATED_NAME_PATTERN = /^.*[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
