@@ -1,7 +1,7 @@
 import { createThemedStyles } from "@/styles/theme";
 
 export const useStyles = createThemedStyles(() => ({
-  bar: { flexDirection: "row", alignItems: "center", gap: 12, paddingTop: 6, paddingRight: 16 },
-  scrollView: { flex: 1 },
-  chips: { gap: 8, paddingLeft: 16, paddingVertical: 6 },
+  bar: { flexGrow: 0, flexShrink: 0, marginTop: 6 },
+  chips: { flexGrow: 1, alignItems: "center", gap: 8, paddingHorizontal: 16, paddingVertical: 6 },
+  clear: { marginLeft: "auto", paddingLeft: 8 },
 }));

@@ -25,30 +25,30 @@ export function ActiveFilterChips({ filter, options, onChange }: ActiveFilterChi
   if (countFilterValues(filter) === 0) return null;
 
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {FILTER_FIELDS.flatMap((field) =>
-          filter[field].map((value) => (
-            <Chip
-              key={`${field}:${value}`}
-              label={`${FILTER_FIELD_LABELS[field]}: ${getValueLabel(options, field, value)}`}
-              onRemove={() => onChange({ ...filter, [field]: toggleValue(filter[field], value) })}
-            />
-          )),
-        )}
-      </ScrollView>
-      <ActionLink
-        label="Clear"
-        accessibilityLabel="Clear filters"
-        variant="chipStrong"
-        onPress={() => onChange(EMPTY_FILTER)}
-      />
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {FILTER_FIELDS.flatMap((field) =>
+        filter[field].map((value) => (
+          <Chip
+            key={`${field}:${value}`}
+            label={`${FILTER_FIELD_LABELS[field]}: ${getValueLabel(options, field, value)}`}
+            onRemove={() => onChange({ ...filter, [field]: toggleValue(filter[field], value) })}
+          />
+        )),
+      )}
+      <View style={styles.clear}>
+        <ActionLink
+          label="Clear"
+          accessibilityLabel="Clear filters"
+          variant="chipStrong"
+          onPress={() => onChange(EMPTY_FILTER)}
+        />
+      </View>
+    </ScrollView>
   );
 }
