@@ -36,7 +36,12 @@ export function LabelsChip({ labels, ...pressProps }: LabelsChipProps) {
         secondLabel && (
           <>
             <ColorDot color={secondLabel.color} />
-            <Text variant="chip" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="chip"
+              color={pressProps.isDisabled ? "textSecondary" : "text"}
+              numberOfLines={1}
+              style={styles.name}
+            >
               {secondLabel.name}
             </Text>
             {otherLabels.length > 0 && (

@@ -4,8 +4,7 @@ import { createThemedStyles } from "@/styles/theme";
 export const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
-  // It grows into spare height, so that a small phone still shows the whole form.
-  brand: { flexGrow: 1, maxHeight: 340, justifyContent: "center", gap: 6, padding: 24 },
+  brand: { justifyContent: "center", gap: 6, padding: 24 },
   name: { marginTop: 16 },
   panel: {
     flexGrow: 1,

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,9 +14,13 @@ import { useSignIn } from "./useSignIn";
 /** Keeps the error and the button below the focused field clear of the keyboard. */
 const KEYBOARD_CLEARANCE = 130;
 
+/** A fraction of the window's height, so that a small phone still shows the whole form. */
+const BRAND_HEIGHT_RATIO = 0.3;
+
 export function SignInScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const brandHeight = useWindowDimensions().height * BRAND_HEIGHT_RATIO;
   const signIn = useSignIn();
 
   return (
@@ -28,7 +32,7 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.brand}>
+        <View style={[styles.brand, { minHeight: brandHeight }]}>
           <Logo />
           <Text role="heading" variant="display" color="onHeader" style={styles.name}>
             Tessera
