@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { advanceTime } from "./renderApp";
 
@@ -18,4 +19,10 @@ export const openTab = (name) => pressByRole("tab", new RegExp(`^${name}`));
 
 export function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** `scope` narrows the search when several lists are mounted. */
+export async function pullToRefresh(scope = screen) {
+  await act(async () => void scope.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime();
 }

@@ -1,7 +1,7 @@
 import { generatedApi, type Attachment } from "./generated";
 
 /** Android applies a timeout to the whole call. This admits 25 MB at about 40 kB/s. */
-export const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 type UploadRequest = {
   id: string;

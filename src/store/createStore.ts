@@ -77,5 +77,3 @@ export function createStore(adapters: Adapters) {
   });
   return store;
 }
-
-export type AppStore = ReturnType<typeof createStore>;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export type DescriptionDraft = {
+type DescriptionDraft = {
   html: string;
   /** The description when editing began. If the differs now, someone else changed it. */
   baseHtml: string;

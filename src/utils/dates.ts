@@ -6,7 +6,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
-export type DueDateDescription = { label: string; tone: "danger" | "warning" | "neutral" };
+type DueDateDescription = { label: string; tone: "danger" | "warning" | "neutral" };
 
 const MINUTES_PER_DAY = 24 * 60;
 

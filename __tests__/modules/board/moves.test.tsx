@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createIssue } from "../../support/factories";
+import { getIssueRow } from "../../support/issueList";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
 import { openTab, pressButton } from "../../support/userActions";
 import { getCardKeys, getTabLabels, moveIssue, renderBoard } from "./support";
 
 const renderTwoIssues = () => renderBoard({ issues: [createIssue(1), createIssue(2)] });
-const getCard = (issueKey) => screen.getByRole("button", { name: new RegExp(`^${issueKey},`) });
 
 function expectCounts(todoLabel, doneLabel) {
   expect(getTabLabels()).toEqual(expect.arrayContaining([todoLabel, doneLabel]));
@@ -16,7 +16,7 @@ function expectCounts(todoLabel, doneLabel) {
 it("opens the status picker on a long press", async () => {
   await renderTwoIssues();
 
-  fireEvent(getCard("OPS-1"), "longPress");
+  fireEvent(getIssueRow("OPS-1"), "longPress");
   await advanceTime();
 
   expect(screen.getByRole("radio", { name: "To do" })).toBeChecked();
@@ -25,7 +25,7 @@ it("opens the status picker on a long press", async () => {
 it("opens the status picker from a screen reader's action", async () => {
   await renderTwoIssues();
 
-  fireEvent(getCard("OPS-1"), "accessibilityAction", {
+  fireEvent(getIssueRow("OPS-1"), "accessibilityAction", {
     nativeEvent: { actionName: "changeStatus" },
   });
   await advanceTime();

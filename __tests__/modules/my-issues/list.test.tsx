@@ -1,5 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createIssue, dev, maya } from "../../support/factories";
 import { getListedKeys, getSectionCounts } from "../../support/issueList";
@@ -11,7 +10,7 @@ import {
   renderApp,
   restartApp,
 } from "../../support/renderApp";
-import { pressButton } from "../../support/userActions";
+import { pressButton, pullToRefresh } from "../../support/userActions";
 
 const createIssues = () => [
   createIssue(1, { dueDate: "2027-01-09" }),
@@ -76,10 +75,18 @@ it("refetches the issues on a pull to refresh", async () => {
   const { data } = await renderApp({ issues: [createIssue(1)] });
   data.issues.push(createIssue(2));
 
-  await act(async () => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-  await advanceTime();
+  await pullToRefresh();
 
   expect(getListedKeys()).toEqual(["OPS-1", "OPS-2"]);
+});
+
+it("refetches an empty list on a pull to refresh", async () => {
+  const { data } = await renderApp({ issues: [] });
+  data.issues.push(createIssue(1));
+
+  await pullToRefresh();
+
+  expect(getListedKeys()).toEqual(["OPS-1"]);
 });
 
 it("shows a skeleton while nothing is loaded or cached", async () => {

@@ -1,12 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
+import { NotificationsScreen } from "@/modules/notifications/NotificationsScreen";
 import { fonts } from "@/styles/typography";
 
 import { createNotification, getUnreadBadge } from "../../support/accountScreens";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { NOTIFICATION_PAGE_SIZE } from "../../support/notificationRoutes";
 import { advanceTime, createTestDevice, launchApp, restartApp } from "../../support/renderApp";
-import { openTab, pressButton } from "../../support/userActions";
+import { openTab, pressButton, pullToRefresh } from "../../support/userActions";
 
 const READ_AT = "2027-01-01T00:00:00.000Z";
 
@@ -146,4 +147,13 @@ it("shows the cached list and badge after an offline restart", async () => {
   expect(screen.getByText("Offline")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Mark all read" })).toBeDisabled();
   expect(getUnreadBadge()).toBe(1);
+});
+
+it("refetches an empty list on a pull to refresh", async () => {
+  const { data } = await openNotifications([]);
+  data.notifications.push(createNotification(1));
+
+  await pullToRefresh(within(screen.UNSAFE_getByType(NotificationsScreen)));
+
+  expect(screen.getByText("Dev Kapoor mentioned you")).toBeOnTheScreen();
 });

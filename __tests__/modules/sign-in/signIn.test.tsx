@@ -3,13 +3,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createSession } from "../../support/factories";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, renderApp, restartApp } from "../../support/renderApp";
-import { pressButton } from "../../support/userActions";
+import { pressButton, typeText } from "../../support/userActions";
 
 async function submitCredentials(loginReply) {
   const device = await renderApp({ user: null });
   device.server.on("POST /auth/login", () => loginReply);
-  fireEvent.changeText(screen.getByLabelText("Email or username"), " maya ");
-  fireEvent.changeText(screen.getByLabelText("Password"), "correct horse");
+  typeText("Email or username", " maya ");
+  typeText("Password", "correct horse");
   await pressButton("Sign in");
   return device;
 }
@@ -21,7 +21,7 @@ async function openCodeStep(codeReply) {
 }
 
 async function enterCode(code) {
-  fireEvent.changeText(screen.getByLabelText("6-digit code"), code);
+  typeText("6-digit code", code);
   await advanceTime();
 }
 
@@ -86,7 +86,7 @@ it("signs in with a recovery code", async () => {
   await openCodeStep(createSession());
   await pressButton("Use a recovery code");
 
-  fireEvent.changeText(screen.getByLabelText("Recovery code"), "k7mq2-x9fd4");
+  typeText("Recovery code", "k7mq2-x9fd4");
   await pressButton("Verify");
 
   expect(screen.getByRole("heading", { name: "My Issues" })).toBeOnTheScreen();

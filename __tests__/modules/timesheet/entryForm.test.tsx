@@ -1,25 +1,25 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { createDeferredReply, httpError, networkError } from "../../support/mockServer";
 import { pickDate } from "../../support/nativeControls";
 import { advanceTime } from "../../support/renderApp";
 import { createTimeEntry, storeTimeEntry } from "../../support/timeEntryRoutes";
-import { pressButton, pressByRole } from "../../support/userActions";
+import { pressButton, pressByRole, typeText } from "../../support/userActions";
 import { expectWeekTotal, ON_WEBSITE, renderTimesheet } from "./support";
 
 const TODAY = "2027-01-14";
 
 const saveEntry = () => pressButton("Save");
 
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+async function fillField(label, text) {
+  typeText(label, text);
   await advanceTime(0);
 }
 
 async function startEntry(duration) {
   await pressButton("Add entry");
-  await typeText("Duration", duration);
+  await fillField("Duration", duration);
 }
 
 async function chooseDate(date) {
@@ -35,7 +35,7 @@ describe("a new entry", () => {
     await pressButton(/^Project,/);
     await pressByRole("radio", "Website");
     await chooseDate(new Date(2027, 0, 12));
-    await typeText("Note", " Code review ");
+    await fillField("Note", " Code review ");
 
     await saveEntry();
 
@@ -145,7 +145,7 @@ describe("the daily limit", () => {
   it("does not count the entry that is being edited", async () => {
     await renderTimesheet([createTimeEntry(1, { minutes: 1200 })]);
     await pressButton("Operations, 20 hours");
-    await typeText("Duration", "24:00");
+    await fillField("Duration", "24:00");
 
     await saveEntry();
 
@@ -183,8 +183,8 @@ describe("a retry after a lost response", () => {
 
   it("stores what was edited in between", async () => {
     const data = await loseFirstResponse("13");
-    await typeText("Duration", "12");
-    await typeText("Note", "Release");
+    await fillField("Duration", "12");
+    await fillField("Note", "Release");
 
     await saveEntry();
 
@@ -205,7 +205,7 @@ describe("closing the form", () => {
 
   it("keeps typed text when the user declines to discard it", async () => {
     await pressButton("Add entry");
-    await typeText("Note", "Planning");
+    await fillField("Note", "Planning");
 
     await pressButton("Close");
     await pressButton("Keep editing");
@@ -228,7 +228,7 @@ it("edits an entry of a project that the user has left", async () => {
   const { data } = await renderTimesheet([entry]);
   await pressButton("Legacy, 1 hour");
   expect(screen.getByRole("button", { name: "Project, Legacy" })).toBeOnTheScreen();
-  await typeText("Duration", "2");
+  await fillField("Duration", "2");
 
   await saveEntry();
 

@@ -1,10 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
 import { createTimeEntry } from "../../support/timeEntryRoutes";
-import { openTab, pressButton } from "../../support/userActions";
+import { openTab, pressButton, pullToRefresh } from "../../support/userActions";
 import { expectWeekTotal, ON_WEBSITE, renderTimesheet } from "./support";
 
 const createEntries = () => [
@@ -91,8 +90,7 @@ describe("states", () => {
     const { data } = await renderTimesheet(createEntries());
     data.timeEntries.push(createTimeEntry(5));
 
-    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-    await advanceTime();
+    await pullToRefresh(within(screen.getByTestId("entry-list")));
 
     expectWeekTotal("3:45");
   });

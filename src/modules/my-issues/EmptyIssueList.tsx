@@ -3,7 +3,7 @@ import FunnelX from "lucide-react-native/icons/funnel-x";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import type { IssueQuery } from "@/api/issues.api";
-import { EmptyState } from "@/components/EmptyState";
+import { RefreshableEmptyState } from "@/components/RefreshableEmptyState";
 import { getSearchedKey } from "@/utils/issueFilter";
 
 const NON_BREAKING_HYPHEN = "\u2011";
@@ -33,7 +33,7 @@ export function EmptyIssueList({
 
   if (searchedKey) {
     return (
-      <EmptyState
+      <RefreshableEmptyState
         icon={SearchX}
         title={`No issue has the key ${searchedKey.replace("-", NON_BREAKING_HYPHEN)}`}
         message="Check the key, or look for it in titles."
@@ -43,7 +43,7 @@ export function EmptyIssueList({
   }
   if (canWidenSearch) {
     return (
-      <EmptyState
+      <RefreshableEmptyState
         icon={SearchX}
         title={`No match for “${query.search}”`}
         message={`No title in this list contains it${isFiltered ? " with these filters" : ""}. It may be someone else’s issue.`}
@@ -53,7 +53,7 @@ export function EmptyIssueList({
   }
   if (query.search) {
     return (
-      <EmptyState
+      <RefreshableEmptyState
         icon={SearchX}
         title={`No match for “${query.search}”`}
         message={
@@ -67,7 +67,7 @@ export function EmptyIssueList({
   }
   if (isFiltered) {
     return (
-      <EmptyState
+      <RefreshableEmptyState
         icon={FunnelX}
         title="No issues match these filters"
         message="Remove a filter to see more."
@@ -76,7 +76,7 @@ export function EmptyIssueList({
     );
   }
   return (
-    <EmptyState
+    <RefreshableEmptyState
       icon={CheckCheck}
       tone="success"
       title="Nothing assigned to you"

@@ -4,8 +4,8 @@ import Bell from "lucide-react-native/icons/bell";
 import { useListNotificationPagesInfiniteQuery } from "@/api/notifications.api";
 import { ActionLink } from "@/components/ActionLink";
 import { ConnectionBanner } from "@/components/ConnectionBanner";
-import { EmptyState } from "@/components/EmptyState";
 import { QueryPlaceholder } from "@/components/QueryPlaceholder";
+import { RefreshableEmptyState } from "@/components/RefreshableEmptyState";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { selectIsOffline } from "@/store/connection.slice";
@@ -36,7 +36,7 @@ export function NotificationsScreen() {
     }
     if (notifications.length === 0) {
       return (
-        <EmptyState
+        <RefreshableEmptyState
           icon={Bell}
           title="No activity yet"
           message="Mentions, assignments and changes to issues you follow show up here."

@@ -1,8 +1,7 @@
 import { LIMITS } from "@/api/limits.generated";
 import { formatCount } from "@/utils/plural";
 
-export type ParsedDuration =
-  { minutes: number; error?: never } | { minutes?: never; error: string };
+type ParsedDuration = { minutes: number; error?: never } | { minutes?: never; error: string };
 
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;

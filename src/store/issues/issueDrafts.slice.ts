@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { NewIssue } from "@/api/generated";
 
-export type TitleDraft = {
+type TitleDraft = {
   text: string;
   /** The issue's title when editing began. A different title since then is a conflict. */
   baseTitle: string;

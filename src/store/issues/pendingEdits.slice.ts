@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { IssuePatch, IssueSummary } from "@/api/generated";
 
-export type PendingIssue = {
+type PendingIssue = {
   /** The newest version that the server has confirmed. */
   confirmed: IssueSummary;
   /** Unconfirmed patches, oldest first. They are sent one at a time in this order. */
