@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { LIMITS } from "@/api/limits.generated";
 
 import { createAttachment, createSession } from "../../support/factories";
+import { editRemotely, getPatchBodies } from "../../support/issueScreens";
 import { chooseFile, EXPIRED, loadEditorPage, openIssueWith } from "../../support/media";
 import { createDeferredReply, httpError } from "../../support/mockServer";
 import { advanceTime, restartApp } from "../../support/renderApp";
@@ -28,18 +29,10 @@ async function typeDraft() {
   return device;
 }
 
-async function changeOnServer({ issue, realtime }, fields) {
-  Object.assign(issue, fields, { updatedAt: new Date().toISOString() });
-  act(() =>
-    realtime.emit({
-      name: "issue:updated",
-      payload: { issueId: issue.id, projectId: issue.projectId },
-    }),
-  );
-  await advanceTime();
+function changeOnServer(device, fields) {
+  return editRemotely(device, device.issue.id, fields);
 }
 
-const getPatches = (server) => server.getRequests(ROUTE).map(({ body }) => body);
 const queryEditor = () => screen.queryByTestId("rich-text-editor");
 
 describe("saving", () => {
@@ -48,7 +41,7 @@ describe("saving", () => {
 
     await pressButton("Save");
 
-    expect(getPatches(server)).toEqual([{ descriptionHtml: MINE }]);
+    expect(getPatchBodies({ server })).toEqual([{ descriptionHtml: MINE }]);
     expect(queryEditor()).toBeNull();
   });
 
@@ -58,7 +51,7 @@ describe("saving", () => {
 
     await pressButton("Save");
 
-    expect(getPatches(server)).toEqual([]);
+    expect(getPatchBodies({ server })).toEqual([]);
   });
 
   it("keeps the text for another attempt when the server fails", async () => {
@@ -69,7 +62,10 @@ describe("saving", () => {
 
     await pressButton("Save");
 
-    expect(getPatches(server)).toEqual([{ descriptionHtml: MINE }, { descriptionHtml: MINE }]);
+    expect(getPatchBodies({ server })).toEqual([
+      { descriptionHtml: MINE },
+      { descriptionHtml: MINE },
+    ]);
   });
 
   it("sends the last known text if the page stops answering", async () => {
@@ -79,7 +75,7 @@ describe("saving", () => {
     await pressButton("Save");
     await advanceTime(2000);
 
-    expect(getPatches(server)).toEqual([{ descriptionHtml: MINE }]);
+    expect(getPatchBodies({ server })).toEqual([{ descriptionHtml: MINE }]);
   });
 
   it("refuses text past the limit without a request", async () => {
@@ -89,7 +85,7 @@ describe("saving", () => {
     await pressButton("Save");
 
     expect(screen.getByText(/^That’s too long to save/)).toBeOnTheScreen();
-    expect(getPatches(server)).toEqual([]);
+    expect(getPatchBodies({ server })).toEqual([]);
   });
 
   it("is disabled while a file uploads", async () => {
