@@ -2,6 +2,7 @@ import { commentsApi } from "@/api/comments.api";
 import type { Comment } from "@/api/generated";
 
 import { selectCatalog } from "../catalog.selectors";
+import { writeOverRunningQueries } from "../connection.thunks";
 import { refreshIssue } from "../issues/issues.thunks";
 import { selectCurrentUser } from "../session/session.slice";
 import type { AppThunk, RootState } from "../types";
@@ -33,9 +34,7 @@ export const writeComment =
       dispatch(util.updateQueryData("listIssueComments", issueId, () => nextComments));
     };
 
-    writeToCache();
-    // A query that is running now may have been answered before this change.
-    dispatch(util.getRunningQueryThunk("listIssueComments", issueId))?.then(writeToCache);
+    dispatch(writeOverRunningQueries(writeToCache));
   };
 
 /** Shows the server's newest version of a comment. */

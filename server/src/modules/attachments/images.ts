@@ -18,7 +18,7 @@ const EMPTY_TIFF = Buffer.from("49492a0008000000000000000000", "hex");
 // Each file is read once and then rewritten or deleted, so a cache would only serve stale headers.
 sharp.cache(false);
 
-export interface ImageSize {
+interface ImageSize {
   width: number;
   height: number;
 }

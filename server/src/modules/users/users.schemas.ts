@@ -9,7 +9,6 @@ const summaryShape = {
 };
 
 export const userSummarySchema = z.object(summaryShape).meta({ id: "UserSummary" });
-export type UserSummary = z.infer<typeof userSummarySchema>;
 
 export const userSchema = z
   .object({ ...summaryShape, orgId: uuidSchema, email: z.string(), twoFactorEnabled: z.boolean() })
