@@ -1,6 +1,6 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getBoardTitle, getCard, openBoard } from "./support/board";
-import { tapButton } from "./support/controls";
+import { tapButton, tapRadio } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { longPress, swipe } from "./support/gestures";
 import { getTab } from "./support/navigation";
@@ -21,7 +21,7 @@ test("acceptance check 5: a move changes both counts, and another device sees it
   }
 
   await longPress(getCard(page, "WEB-119"));
-  await page.getByRole("radio", { name: "Done" }).tap();
+  await tapRadio(page, "Done");
 
   await Promise.all(
     [page, otherPage].flatMap((devicePage) => [

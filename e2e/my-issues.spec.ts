@@ -1,6 +1,6 @@
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
 import { getSampleId } from "../dev/sample-data/sample-id";
-import { getButton, getOfflineBanner, tapButton } from "./support/controls";
+import { getButton, getOfflineBanner, tapButton, tapRadio } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { longPress, swipe } from "./support/gestures";
 import {
@@ -64,7 +64,7 @@ test("a swipe starts an issue on the server, and Undo moves it back", async ({
 test("a long press reassigns an issue, which leaves the list", async ({ page }) => {
   await longPress(getIssueRow(page, "OPS-42"));
   await tapButton(page, /^Assignee/);
-  await page.getByRole("radio", { name: /^Dev Kapoor/ }).tap();
+  await tapRadio(page, /^Dev Kapoor/);
 
   await expectSectionCounts(page, [4, 5, 20]);
 });
@@ -78,7 +78,7 @@ test("counts equal their rows after my move and a teammate's unassignment", asyn
   const initialKeys = await getListedKeys(page);
 
   await tapButton(page, /^Status of WEB-118/);
-  await page.getByRole("radio", { name: "Done" }).tap();
+  await tapRadio(page, "Done");
   await (await createApi(dev)).patch(getIssuePath("OPS-37"), { assigneeId: null });
 
   const expectedKeys = initialKeys.filter((key) => key !== "OPS-37");

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { DEMO_LOGINS } from "../dev/sample-data/logins";
-import { getButton, tapButton } from "./support/controls";
+import { getButton, tapButton, tapRadio } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { swipe } from "./support/gestures";
 import { getTab } from "./support/navigation";
@@ -11,7 +11,7 @@ async function submitEntry(page: Page, duration: string, projectName: string) {
   await tapButton(page, "Add entry");
   await page.getByRole("textbox", { name: "Duration" }).fill(duration);
   await tapButton(page, /^Project,/);
-  await page.getByRole("radio", { name: projectName }).tap();
+  await tapRadio(page, projectName);
   await tapButton(page, "Save");
 }
 

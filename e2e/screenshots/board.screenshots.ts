@@ -1,7 +1,7 @@
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { getBoardTitle, getCard, openBoard } from "../support/board";
 import { captureScreen } from "../support/capture-screen";
-import { getButton, getOfflineBanner, tapButton } from "../support/controls";
+import { getButton, getOfflineBanner, tapButton, tapRadio } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { getTab } from "../support/navigation";
 import { stallRequests } from "../support/requests";
@@ -17,11 +17,11 @@ test("board, switcher, move and filter", async ({ page, network }) => {
 
   await getBoardTitle(page).tap();
   await captureScreen(page, "board-switcher");
-  await page.getByRole("radio", { name: "Platform" }).tap();
+  await tapRadio(page, "Platform");
 
   await tapButton(page, "Status of OPS-44: To do");
   await captureScreen(page, "board-status");
-  await page.getByRole("radio", { name: "Done" }).tap();
+  await tapRadio(page, "Done");
   await getTab(page, "Done").tap();
   await expect(getCard(page, "OPS-44")).toBeInViewport({ ratio: 1 });
   await captureScreen(page, "board-moved");

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { DEMO_LOGINS } from "../../dev/sample-data/logins";
 import { getSampleId } from "../../dev/sample-data/sample-id";
 import { captureScreen } from "../support/capture-screen";
-import { getButton, getOfflineBanner, tapButton } from "../support/controls";
+import { getButton, getOfflineBanner, tapButton, tapRadio } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { getTitleButton, getTitleInput, waitUntilStored } from "../support/issue-screens";
 import { failRequests, getIssuePath, stallRequests } from "../support/requests";
@@ -30,7 +30,7 @@ test("issue detail and its sheets", async ({ page }) => {
   await captureScreen(page, "issue-detail-menu");
   await tapButton(page, /^Move to board/);
   await captureScreen(page, "issue-detail-move");
-  await page.getByRole("radio", { name: "Platform" }).tap();
+  await tapRadio(page, "Platform");
 
   await tapButton(page, "Add link");
   await captureScreen(page, "issue-detail-link-relation");

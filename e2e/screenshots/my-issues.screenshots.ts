@@ -37,7 +37,7 @@ test("filters and sort", async ({ page }) => {
 
   await tapButton(page, /^Filter/);
   await tapButton(page, "Save this view");
-  await page.getByLabel("Name").fill("Backend first");
+  await page.getByRole("textbox", { name: "Name" }).fill("Backend first");
   await captureScreen(page, "my-issues-save-view");
 
   await tapButton(page, "Save view");

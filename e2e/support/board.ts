@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { getButton, tapButton } from "./controls";
+import { getButton, tapButton, tapRadio } from "./controls";
 import { getTab } from "./navigation";
 
 export function getCard(page: Page, issueKey: string) {
@@ -15,6 +15,6 @@ export async function openBoard(page: Page, projectName: string, boardName: stri
   await getTab(page, "Board").tap();
   await getBoardTitle(page).tap();
   await tapButton(page, new RegExp(`boards? in ${projectName}$`));
-  await page.getByRole("radio", { name: boardName }).tap();
+  await tapRadio(page, boardName);
   await expect(getBoardTitle(page)).toHaveAccessibleName(new RegExp(`${boardName}$`));
 }

@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { getButton, tapButton, waitUntilSheetsClose } from "./controls";
+import { getButton, tapButton, tapRadio, waitUntilSheetsClose } from "./controls";
 
 export function getTitleButton(page: Page, title: string) {
   return getButton(page, `Title: ${title}`);
@@ -17,7 +17,7 @@ export async function openNewIssue(page: Page): Promise<void> {
 /** Opens the picker of a chip or of a New Issue row, such as "Priority", and selects an option. */
 export async function selectFieldOption(page: Page, field: string, option: string): Promise<void> {
   await tapButton(page, new RegExp(`^${field}[:,]`));
-  await page.getByRole("radio", { name: new RegExp(`^${option}($|,)`) }).tap();
+  await tapRadio(page, new RegExp(`^${option}($|,)`));
   await waitUntilSheetsClose(page);
 }
 

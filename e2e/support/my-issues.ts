@@ -29,8 +29,7 @@ export async function expectSectionCounts(
 /** Opens the filter sheet, chooses the named chips and closes it. */
 export async function applyFilterChips(page: Page, chipNames: string[]) {
   await tapButton(page, /^Filter/);
-  const sheet = page.getByRole("dialog", { name: "Filter" });
-  for (const name of chipNames) await sheet.getByRole("button", { name, exact: true }).tap();
-  await sheet.getByRole("button", { name: /^Show / }).tap();
+  for (const name of chipNames) await tapButton(page, name);
+  await tapButton(page, /^Show /);
   await waitUntilSheetsClose(page);
 }
