@@ -14,6 +14,7 @@ await generateEndpoints({
   outputFile: "./src/api/generated.ts",
   exportName: "generatedApi",
   encodePathParams: true,
+  prettierConfigFile: ".prettierrc.json",
 });
 
 const limits = JSON.parse(await readFile(SCHEMA_PATH, "utf8"))["x-limits"];

@@ -8,83 +8,30 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/health` }),
     }),
     login: build.mutation<LoginApiResponse, LoginApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/login`,
-        method: "POST",
-        body: queryArg.credentials,
-      }),
+      query: (queryArg) => ({ url: `/auth/login`, method: "POST", body: queryArg.credentials }),
     }),
-    verifyTwoFactorCode: build.mutation<
-      VerifyTwoFactorCodeApiResponse,
-      VerifyTwoFactorCodeApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/2fa`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    verifyTwoFactorCode: build.mutation<VerifyTwoFactorCodeApiResponse, VerifyTwoFactorCodeApiArg>({
+      query: (queryArg) => ({ url: `/auth/2fa`, method: "POST", body: queryArg.body }),
     }),
-    refreshSession: build.mutation<
-      RefreshSessionApiResponse,
-      RefreshSessionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/refresh`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+      query: (queryArg) => ({ url: `/auth/refresh`, method: "POST", body: queryArg.body }),
     }),
     logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/logout`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+      query: (queryArg) => ({ url: `/auth/logout`, method: "POST", body: queryArg.body }),
     }),
-    changePassword: build.mutation<
-      ChangePasswordApiResponse,
-      ChangePasswordApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/password`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({ url: `/auth/password`, method: "POST", body: queryArg.body }),
     }),
-    setUpTwoFactor: build.mutation<
-      SetUpTwoFactorApiResponse,
-      SetUpTwoFactorApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/2fa/setup`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    setUpTwoFactor: build.mutation<SetUpTwoFactorApiResponse, SetUpTwoFactorApiArg>({
+      query: (queryArg) => ({ url: `/auth/2fa/setup`, method: "POST", body: queryArg.body }),
     }),
-    enableTwoFactor: build.mutation<
-      EnableTwoFactorApiResponse,
-      EnableTwoFactorApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/2fa/enable`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    enableTwoFactor: build.mutation<EnableTwoFactorApiResponse, EnableTwoFactorApiArg>({
+      query: (queryArg) => ({ url: `/auth/2fa/enable`, method: "POST", body: queryArg.body }),
     }),
-    disableTwoFactor: build.mutation<
-      DisableTwoFactorApiResponse,
-      DisableTwoFactorApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/2fa/disable`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    disableTwoFactor: build.mutation<DisableTwoFactorApiResponse, DisableTwoFactorApiArg>({
+      query: (queryArg) => ({ url: `/auth/2fa/disable`, method: "POST", body: queryArg.body }),
     }),
-    getCurrentUser: build.query<
-      GetCurrentUserApiResponse,
-      GetCurrentUserApiArg
-    >({
+    getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
       query: () => ({ url: `/me` }),
     }),
     listProjects: build.query<ListProjectsApiResponse, ListProjectsApiArg>({
@@ -113,11 +60,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     createIssue: build.mutation<CreateIssueApiResponse, CreateIssueApiArg>({
-      query: (queryArg) => ({
-        url: `/issues`,
-        method: "POST",
-        body: queryArg.newIssue,
-      }),
+      query: (queryArg) => ({ url: `/issues`, method: "POST", body: queryArg.newIssue }),
     }),
     countIssues: build.query<CountIssuesApiResponse, CountIssuesApiArg>({
       query: (queryArg) => ({
@@ -138,9 +81,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getIssue: build.query<GetIssueApiResponse, GetIssueApiArg>({
-      query: (queryArg) => ({
-        url: `/issues/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/issues/${encodeURIComponent(String(queryArg.id))}` }),
     }),
     updateIssue: build.mutation<UpdateIssueApiResponse, UpdateIssueApiArg>({
       query: (queryArg) => ({
@@ -149,20 +90,14 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.issuePatch,
       }),
     }),
-    createIssueLink: build.mutation<
-      CreateIssueLinkApiResponse,
-      CreateIssueLinkApiArg
-    >({
+    createIssueLink: build.mutation<CreateIssueLinkApiResponse, CreateIssueLinkApiArg>({
       query: (queryArg) => ({
         url: `/issues/${encodeURIComponent(String(queryArg.id))}/links`,
         method: "POST",
         body: queryArg.newIssueLink,
       }),
     }),
-    deleteIssueLink: build.mutation<
-      DeleteIssueLinkApiResponse,
-      DeleteIssueLinkApiArg
-    >({
+    deleteIssueLink: build.mutation<DeleteIssueLinkApiResponse, DeleteIssueLinkApiArg>({
       query: (queryArg) => ({
         url: `/issues/${encodeURIComponent(String(queryArg.id))}/links/${encodeURIComponent(String(queryArg.linkId))}`,
         method: "DELETE",
@@ -189,10 +124,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    createComment: build.mutation<
-      CreateCommentApiResponse,
-      CreateCommentApiArg
-    >({
+    createComment: build.mutation<CreateCommentApiResponse, CreateCommentApiArg>({
       query: (queryArg) => ({
         url: `/issues/${encodeURIComponent(String(queryArg.id))}/comments`,
         method: "POST",
@@ -200,24 +132,16 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getComment: build.query<GetCommentApiResponse, GetCommentApiArg>({
-      query: (queryArg) => ({
-        url: `/comments/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/comments/${encodeURIComponent(String(queryArg.id))}` }),
     }),
-    updateComment: build.mutation<
-      UpdateCommentApiResponse,
-      UpdateCommentApiArg
-    >({
+    updateComment: build.mutation<UpdateCommentApiResponse, UpdateCommentApiArg>({
       query: (queryArg) => ({
         url: `/comments/${encodeURIComponent(String(queryArg.id))}`,
         method: "PATCH",
         body: queryArg.commentPatch,
       }),
     }),
-    deleteComment: build.mutation<
-      DeleteCommentApiResponse,
-      DeleteCommentApiArg
-    >({
+    deleteComment: build.mutation<DeleteCommentApiResponse, DeleteCommentApiArg>({
       query: (queryArg) => ({
         url: `/comments/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
@@ -229,43 +153,25 @@ const injectedRtkApi = api.injectEndpoints({
         method: "PUT",
       }),
     }),
-    removeReaction: build.mutation<
-      RemoveReactionApiResponse,
-      RemoveReactionApiArg
-    >({
+    removeReaction: build.mutation<RemoveReactionApiResponse, RemoveReactionApiArg>({
       query: (queryArg) => ({
         url: `/comments/${encodeURIComponent(String(queryArg.id))}/reactions/${encodeURIComponent(String(queryArg.emoji))}`,
         method: "DELETE",
       }),
     }),
-    uploadAttachment: build.mutation<
-      UploadAttachmentApiResponse,
-      UploadAttachmentApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/attachments`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+    uploadAttachment: build.mutation<UploadAttachmentApiResponse, UploadAttachmentApiArg>({
+      query: (queryArg) => ({ url: `/attachments`, method: "POST", body: queryArg.body }),
     }),
     getAttachment: build.query<GetAttachmentApiResponse, GetAttachmentApiArg>({
-      query: (queryArg) => ({
-        url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/attachments/${encodeURIComponent(String(queryArg.id))}` }),
     }),
-    deleteAttachment: build.mutation<
-      DeleteAttachmentApiResponse,
-      DeleteAttachmentApiArg
-    >({
+    deleteAttachment: build.mutation<DeleteAttachmentApiResponse, DeleteAttachmentApiArg>({
       query: (queryArg) => ({
         url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
       }),
     }),
-    getAttachmentContent: build.query<
-      GetAttachmentContentApiResponse,
-      GetAttachmentContentApiArg
-    >({
+    getAttachmentContent: build.query<GetAttachmentContentApiResponse, GetAttachmentContentApiArg>({
       query: (queryArg) => ({
         url: `/attachments/${encodeURIComponent(String(queryArg.id))}/content`,
         params: {
@@ -275,10 +181,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    listTimeEntries: build.query<
-      ListTimeEntriesApiResponse,
-      ListTimeEntriesApiArg
-    >({
+    listTimeEntries: build.query<ListTimeEntriesApiResponse, ListTimeEntriesApiArg>({
       query: (queryArg) => ({
         url: `/time-entries`,
         params: {
@@ -287,39 +190,23 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    createTimeEntry: build.mutation<
-      CreateTimeEntryApiResponse,
-      CreateTimeEntryApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/time-entries`,
-        method: "POST",
-        body: queryArg.newTimeEntry,
-      }),
+    createTimeEntry: build.mutation<CreateTimeEntryApiResponse, CreateTimeEntryApiArg>({
+      query: (queryArg) => ({ url: `/time-entries`, method: "POST", body: queryArg.newTimeEntry }),
     }),
-    updateTimeEntry: build.mutation<
-      UpdateTimeEntryApiResponse,
-      UpdateTimeEntryApiArg
-    >({
+    updateTimeEntry: build.mutation<UpdateTimeEntryApiResponse, UpdateTimeEntryApiArg>({
       query: (queryArg) => ({
         url: `/time-entries/${encodeURIComponent(String(queryArg.id))}`,
         method: "PATCH",
         body: queryArg.timeEntryPatch,
       }),
     }),
-    deleteTimeEntry: build.mutation<
-      DeleteTimeEntryApiResponse,
-      DeleteTimeEntryApiArg
-    >({
+    deleteTimeEntry: build.mutation<DeleteTimeEntryApiResponse, DeleteTimeEntryApiArg>({
       query: (queryArg) => ({
         url: `/time-entries/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
       }),
     }),
-    listNotifications: build.query<
-      ListNotificationsApiResponse,
-      ListNotificationsApiArg
-    >({
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
       query: (queryArg) => ({
         url: `/notifications`,
         params: {
@@ -341,16 +228,9 @@ const injectedRtkApi = api.injectEndpoints({
       MarkAllNotificationsReadApiResponse,
       MarkAllNotificationsReadApiArg
     >({
-      query: (queryArg) => ({
-        url: `/notifications/read`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+      query: (queryArg) => ({ url: `/notifications/read`, method: "POST", body: queryArg.body }),
     }),
-    getNotificationPrefs: build.query<
-      GetNotificationPrefsApiResponse,
-      GetNotificationPrefsApiArg
-    >({
+    getNotificationPrefs: build.query<GetNotificationPrefsApiResponse, GetNotificationPrefsApiArg>({
       query: () => ({ url: `/notification-prefs` }),
     }),
     updateNotificationPrefs: build.mutation<
@@ -376,8 +256,7 @@ export type GetHealthApiResponse = /** status 200 OK */ {
   status: "ok";
 };
 export type GetHealthApiArg = void;
-export type LoginApiResponse =
-  /** status 200 OK */ Session | TwoFactorChallenge;
+export type LoginApiResponse = /** status 200 OK */ Session | TwoFactorChallenge;
 export type LoginApiArg = {
   credentials: Credentials;
 };
@@ -557,8 +436,7 @@ export type DeleteAttachmentApiArg = {
   id: string;
 };
 export type GetAttachmentContentApiResponse =
-  | /** status 200 The file */ Blob
-  | /** status 206 The bytes that the Range header selects */ Blob;
+  /** status 200 The file */ Blob | /** status 206 The bytes that the Range header selects */ Blob;
 export type GetAttachmentContentApiArg = {
   id: string;
   variant: "original" | "thumbnail";
@@ -586,8 +464,7 @@ export type DeleteTimeEntryApiResponse = unknown;
 export type DeleteTimeEntryApiArg = {
   id: string;
 };
-export type ListNotificationsApiResponse =
-  /** status 200 OK */ NotificationPage;
+export type ListNotificationsApiResponse = /** status 200 OK */ NotificationPage;
 export type ListNotificationsApiArg = {
   cursor?: string;
   limit?: number;
@@ -596,18 +473,15 @@ export type MarkNotificationReadApiResponse = /** status 200 OK */ UnreadCount;
 export type MarkNotificationReadApiArg = {
   id: string;
 };
-export type MarkAllNotificationsReadApiResponse =
-  /** status 200 OK */ UnreadCount;
+export type MarkAllNotificationsReadApiResponse = /** status 200 OK */ UnreadCount;
 export type MarkAllNotificationsReadApiArg = {
   body: {
     newestNotificationId: string;
   };
 };
-export type GetNotificationPrefsApiResponse =
-  /** status 200 OK */ NotificationPrefs;
+export type GetNotificationPrefsApiResponse = /** status 200 OK */ NotificationPrefs;
 export type GetNotificationPrefsApiArg = void;
-export type UpdateNotificationPrefsApiResponse =
-  /** status 200 OK */ NotificationPrefs;
+export type UpdateNotificationPrefsApiResponse = /** status 200 OK */ NotificationPrefs;
 export type UpdateNotificationPrefsApiArg = {
   notificationPrefsPatch: NotificationPrefsPatch;
 };
