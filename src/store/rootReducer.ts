@@ -15,6 +15,7 @@ import { pendingReadsSlice } from "./notifications/pendingReads.slice";
 import { sessionSlice } from "./session/session.slice";
 import { settingsSlice } from "./settings.slice";
 import { pendingTimeEntriesSlice } from "./time-entries/pendingTimeEntries.slice";
+import { timeEntryDraftSlice } from "./time-entries/timeEntryDraft.slice";
 
 const combinedReducer = combineSlices(
   baseApi,
@@ -31,6 +32,7 @@ const combinedReducer = combineSlices(
   pendingTimeEntriesSlice,
   sessionSlice,
   settingsSlice,
+  timeEntryDraftSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -15,13 +15,14 @@ import { ProjectSheet } from "@/components/pickers/ProjectSheet";
 import { Sheet } from "@/components/Sheet";
 import { selectCatalog } from "@/store/catalog.selectors";
 import { useAppSelector } from "@/store/hooks";
+import type { EntryTarget } from "@/store/time-entries/timeEntryDraft.slice";
 import { formatWeekdayDate } from "@/utils/dates";
 
 import { DurationField } from "./DurationField";
 import { getProjectOptions } from "./entryProjects";
 import { useStyles } from "./EntrySheet.styles";
 import { ProjectSwatch } from "./ProjectSwatch";
-import { useEntryForm, type EntryTarget } from "./useEntryForm";
+import { useEntryForm } from "./useEntryForm";
 import { getProjectColor, type ProjectTotal } from "./week";
 
 type EntrySheetProps = {

@@ -10,7 +10,12 @@ import { useOnlineGuard } from "@/hooks/useOnlineGuard";
 import { useToday } from "@/hooks/useToday";
 import { selectCatalog } from "@/store/catalog.selectors";
 import { selectIsOffline } from "@/store/connection.slice";
-import { useAppSelector } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import {
+  selectTimeEntryDraft,
+  timeEntryDraftChanged,
+  type EntryTarget,
+} from "@/store/time-entries/timeEntryDraft.slice";
 import { getWeekStart } from "@/utils/dates";
 import { showToast } from "@/utils/toast";
 
@@ -20,21 +25,22 @@ import { EntrySheet } from "./EntrySheet";
 import { TimesheetHeader } from "./TimesheetHeader";
 import { TimesheetSkeleton } from "./TimesheetSkeleton";
 import { useDeleteEntry } from "./useDeleteEntry";
-import type { EntryTarget } from "./useEntryForm";
 import { useWeekEntries } from "./useWeekEntries";
 import { summarizeWeek } from "./week";
 import { WeekChart } from "./WeekChart";
 
 export function TimesheetScreen() {
+  const dispatch = useAppDispatch();
   const today = useToday();
   const runIfOnline = useOnlineGuard();
   const deleteEntry = useDeleteEntry();
   const isOffline = useAppSelector(selectIsOffline);
   const { projects, projectsById } = useAppSelector(selectCatalog);
   const boardProjectId = useAppSelector((state) => state.settings.lastProjectId);
+  const draftTarget = useAppSelector((state) => selectTimeEntryDraft(state)?.target ?? null);
   // Null follows today, also past midnight.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
-  const [formTarget, setFormTarget] = useState<EntryTarget | null>(null);
+  const [formTarget, setFormTarget] = useState(draftTarget);
   const [entryToConfirm, setEntryToConfirm] = useState<TimeEntry | null>(null);
 
   const selectedDate = chosenDate ?? today;
@@ -48,6 +54,11 @@ export function TimesheetScreen() {
     runIfOnline(() => setFormTarget(target));
   }
 
+  function closeForm() {
+    setFormTarget(null);
+    dispatch(timeEntryDraftChanged(null));
+  }
+
   function addEntry() {
     const projectId = getDefaultProjectId(projects, entries ?? [], boardProjectId);
     if (projectId) openForm({ projectId, date: selectedDate });
@@ -56,7 +67,7 @@ export function TimesheetScreen() {
 
   function requestDelete(entry: TimeEntry) {
     runIfOnline(() => {
-      setFormTarget(null);
+      closeForm();
       // Undo creates the entry anew, which the server refuses after the user has left the project.
       if (projectsById.has(entry.projectId)) deleteEntry(entry, { canUndo: true });
       else setEntryToConfirm(entry);
@@ -100,11 +111,11 @@ export function TimesheetScreen() {
           target={formTarget}
           chartProjects={week?.projects ?? []}
           onSaved={(date) => {
-            setFormTarget(null);
+            closeForm();
             selectDate(date);
           }}
           onDelete={requestDelete}
-          onClose={() => setFormTarget(null)}
+          onClose={closeForm}
         />
       )}
       {entryToConfirm && (

@@ -1,14 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
-import type { TimeEntry } from "@/api/generated";
 import { LIMITS } from "@/api/limits.generated";
 import { useHaptics } from "@/hooks/useHaptics";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { createTimeEntry, updateTimeEntry } from "@/store/time-entries/timeEntries.thunks";
+import {
+  selectTimeEntryDraft,
+  timeEntryDraftChanged,
+  type EntryTarget,
+} from "@/store/time-entries/timeEntryDraft.slice";
 
 import { describeDailyLimit, describeEntryError } from "./describeEntryError";
 import { formatDuration, parseDuration } from "./duration";
@@ -32,15 +36,13 @@ const entrySchema = z.object({
   ),
 });
 
-/** A stored entry to edit, or the project and date with which a new one starts. */
-export type EntryTarget = TimeEntry | Pick<TimeEntry, "projectId" | "date">;
-
 export function useEntryForm(target: EntryTarget, onSaved: (date: string) => void) {
   const dispatch = useAppDispatch();
   const playHaptic = useHaptics();
   const storedEntry = "id" in target ? target : undefined;
+  const [restoredDraft] = useState(useAppSelector(selectTimeEntryDraft));
   // One id for all attempts, so that a retry cannot store the entry twice.
-  const [id] = useState(() => storedEntry?.id ?? randomUUID());
+  const [id] = useState(() => restoredDraft?.id ?? storedEntry?.id ?? randomUUID());
 
   const form = useForm({
     resolver: zodResolver(entrySchema),
@@ -53,6 +55,15 @@ export function useEntryForm(target: EntryTarget, onSaved: (date: string) => voi
   });
   const date = useWatch({ control: form.control, name: "date" });
   const { entries = [] } = useWeekEntries(date);
+
+  useEffect(() => {
+    if (restoredDraft) form.reset(restoredDraft.values, { keepDefaultValues: true });
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) =>
+        dispatch(timeEntryDraftChanged({ id, target, values: { ...values } })),
+    });
+  }, [dispatch, form, id, restoredDraft, target]);
 
   function rejectEntry(field: "duration" | "root", message: string) {
     playHaptic("error");

@@ -15,6 +15,7 @@ const PRIVATE_SLICES: SliceName[] = [
   "descriptionDrafts",
   "issueDrafts",
   "lastSync",
+  "timeEntryDraft",
 ];
 
 /** All slices stored per account. Saved views outlast a sign-out. */
